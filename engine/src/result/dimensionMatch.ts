@@ -1,0 +1,27 @@
+import type { Passage } from './schemas';
+
+/** Corresponding spans of two tracks, and how B differs from A within them. */
+export type PassageSpan = Pick<
+  Passage,
+  | 'aStartMs'
+  | 'aEndMs'
+  | 'bStartMs'
+  | 'bEndMs'
+  | 'pitchShiftSemitones'
+  | 'speedRatio'
+>;
+
+export interface PassageCandidate extends PassageSpan {
+  /** On the scale of `DimensionMatch.statistic`, so that one calibration serves both. */
+  readonly statistic: number;
+}
+
+/** The uncalibrated result of matching one dimension of two tracks. */
+export interface DimensionMatch {
+  /** Larger is closer. The dimension's calibration maps it to a value from 0 to 100. */
+  readonly statistic: number;
+  /** Duration of the material in A that could match. Chance levels grow with it. */
+  readonly comparedMsA: number;
+  readonly comparedMsB: number;
+  readonly candidates: readonly PassageCandidate[];
+}
