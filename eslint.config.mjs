@@ -11,8 +11,10 @@ const DEVELOPMENT_CODE = {
   message: 'Production code must not import dev/, test/ or tools/.',
 };
 const OTHER_WORKSPACES = {
-  regex: '^(?!\\.|zod$)|^(\\.\\./)+(app|server|engine|engine-node|protocol)/',
-  message: 'engine/ and protocol/ import only zod and their own files.',
+  regex:
+    '^(?!\\.|zod$|cbor-x$)|^(\\.\\./)+(app|server|engine|engine-node|protocol)/',
+  message:
+    'engine/ and protocol/ import no other workspace and no platform library.',
 };
 const SERVER_CODE = {
   regex: '^(node:|@akin/(server|engine-node))',

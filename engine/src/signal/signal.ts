@@ -10,12 +10,14 @@ export interface DecodedAudio {
   readonly channels: readonly Float32Array[];
 }
 
-/** A validated track: mono, free of DC offset, with its peak at `INT16_FULL_SCALE`. */
+/** A validated track: mono, free of DC offset, with its peak near `INT16_FULL_SCALE`. */
 export interface Signal {
   readonly samples: Int16Array;
   /** The same audio at `HALF_SAMPLE_RATE_HZ`, flat up to 4.5 kHz. */
   readonly halfRateSamples: Int16Array;
   readonly durationMs: number;
+  /** RMS amplitude of the audible parts, where 1 is full scale. */
+  readonly rmsLevel: number;
   /** RMS of the side signal divided by RMS of the mid signal: 0 for mono, at most 1. */
   readonly stereoWidth: number;
 }

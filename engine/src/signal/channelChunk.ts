@@ -1,0 +1,38 @@
+import type { Tensor } from '../inference/inferenceRuntime';
+import type { DecodedAudio } from './signal';
+
+/** Copies `source` from `startIndex` into `target`. Indices outside `source` receive `padding`. */
+export function copyPadded<Samples extends Float32Array | Int16Array>(
+  source: Samples,
+  startIndex: number,
+  target: Samples,
+  padding = 0,
+): void {
+  const leadingCount = Math.max(0, -startIndex);
+  const available = source.subarray(
+    Math.max(0, startIndex),
+    startIndex + target.length,
+  );
+  target.fill(padding, 0, leadingCount);
+  target.set(available, leadingCount);
+  target.fill(padding, leadingCount + available.length);
+}
+
+/**
+ * Returns a function that reads `[channel, sampleCount]` from a start index,
+ * padded per channel with `paddings`. Each call overwrites the previous chunk.
+ */
+export function createChannelChunkReader(
+  { channels }: DecodedAudio,
+  sampleCount: number,
+  paddings: readonly number[] = [],
+): (startIndex: number) => Tensor<Float32Array> {
+  const data = new Float32Array(channels.length * sampleCount);
+  return startIndex => {
+    channels.forEach((channel, index) => {
+      const row = data.subarray(index * sampleCount, (index + 1) * sampleCount);
+      copyPadded(channel, startIndex, row, paddings[index]);
+    });
+    return { data, dims: [channels.length, sampleCount] };
+  };
+}

@@ -1,0 +1,6 @@
+/** Samples per level measurement: 46 ms. */
+export const BLOCK_SIZE_SAMPLES = 1024;
+export const CHUNK_BLOCK_COUNT = 128;
+export const CHUNK_SIZE_SAMPLES = BLOCK_SIZE_SAMPLES * CHUNK_BLOCK_COUNT;
+/** Samples that the decimation filter reads on each side of an output sample. */
+export const FILTER_RADIUS_SAMPLES = 32;
