@@ -1,0 +1,67 @@
+// The parts of the Web Audio API that browsers and react-native-audio-api share.
+// Times are seconds on the clock of the context.
+
+export interface WebAudioParam {
+  setValueAtTime(value: number, startTime: number): unknown;
+  linearRampToValueAtTime(value: number, endTime: number): unknown;
+  setTargetAtTime(
+    target: number,
+    startTime: number,
+    timeConstant: number,
+  ): unknown;
+}
+
+export interface WebAudioNode {
+  readonly numberOfInputs: number;
+  connect(destination: WebAudioNode): unknown;
+}
+
+export interface WebAudioGainNode extends WebAudioNode {
+  readonly gain: WebAudioParam;
+}
+
+export interface WebAudioBuffer {
+  getChannelData(channelIndex: number): Float32Array;
+}
+
+export interface WebAudioContext {
+  readonly currentTime: number;
+  readonly destination: WebAudioNode;
+  createGain(): WebAudioGainNode;
+  createBuffer(
+    channelCount: number,
+    sampleCount: number,
+    sampleRateHz: number,
+  ): WebAudioBuffer;
+}
+
+export interface PitchShiftOptions {
+  /** Changes the speed and not the pitch. From 0.25 to 4. */
+  readonly playbackRate: number;
+  /** Changes the pitch and not the speed. May be fractional. */
+  readonly detuneSemitones: number;
+}
+
+/** A buffer source whose speed and pitch are independent. It starts once. */
+export interface PitchShiftSource {
+  /** Delay from `startTime` until the sample at `offsetSeconds` leaves the source. */
+  readonly latencySeconds: number;
+  connect(destination: WebAudioNode): void;
+  start(startTime: number, offsetSeconds: number): void;
+  stop(stopTime: number): void;
+}
+
+export interface AudioSession {
+  readonly context: WebAudioContext;
+  /** `buffer` comes from `context.createBuffer`. */
+  createPitchShiftSource(
+    buffer: WebAudioBuffer,
+    options: PitchShiftOptions,
+  ): Promise<PitchShiftSource>;
+  close(): Promise<void>;
+}
+
+export interface AudioOutput {
+  /** Opens a running context at the engine's `SAMPLE_RATE_HZ`. */
+  openSession(): Promise<AudioSession>;
+}
