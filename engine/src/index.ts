@@ -23,6 +23,7 @@ export {
   getTrackProfile,
   type TrackFeatures,
 } from './pipeline/trackFeatures';
+export * from './result/constants';
 export * from './result/schemas';
 export { DIMENSION_WEIGHTS, getBand } from './result/score';
 export { inspectAudio, type AudioOverview } from './signal/inspectAudio';
@@ -30,3 +31,4 @@ export { SAMPLE_RATE_HZ, type DecodedAudio } from './signal/signal';
 export * from './signal/trackError';
 export * from './summary/format';
 export { DISCLAIMER } from './summary/writeSummary';
+export * from './summary/formatReport';

@@ -2,13 +2,8 @@ import { getHarmonyEvidence } from '../harmony';
 import { clamp } from '../math/statistics';
 import { getMelodyEvidence } from '../melody';
 import { selectSpans, type SelectedSpan } from '../result/passages';
-import {
-  DIMENSIONS,
-  PASSAGE_KINDS,
-  type ComparisonResult,
-  type Evidence,
-  type Passage,
-} from '../result/schemas';
+import { DIMENSIONS, PASSAGE_KINDS } from '../result/constants';
+import type { ComparisonResult, Evidence, Passage } from '../result/schemas';
 import { computeScore, getBand } from '../result/score';
 import { getRhythmEvidence } from '../rhythm';
 import { writeSummary } from '../summary/writeSummary';

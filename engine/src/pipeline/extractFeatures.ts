@@ -1,7 +1,6 @@
 import { extractHarmony } from '../harmony';
 import {
   createAnalysisContext,
-  scopeProgress,
   type AnalysisContext,
   type AnalysisOptions,
 } from '../inference/analysisContext';
@@ -9,13 +8,27 @@ import { extractMelody } from '../melody';
 import { extractRhythm } from '../rhythm';
 import { extractSharedAudio } from '../sharedAudio';
 import { prepareSignal } from '../signal/prepareSignal';
-import type { DecodedAudio, Signal } from '../signal/signal';
+import type { DecodedAudio } from '../signal/signal';
 import { extractSound } from '../sound';
-import type { TrackFeatures } from './trackFeatures';
+import type { FeatureGroups, TrackFeatures } from './trackFeatures';
+
+export type ExtractionStep = 'signal' | keyof FeatureGroups;
+
+/** Each range follows the step's share of the time in `npm run benchmark`. */
+const PROGRESS_RANGES: Readonly<
+  Record<ExtractionStep, readonly [number, number]>
+> = {
+  signal: [0, 0.05],
+  harmony: [0.05, 0.2],
+  melody: [0.2, 0.65],
+  rhythm: [0.65, 0.82],
+  sound: [0.82, 0.9],
+  sharedAudio: [0.9, 1],
+};
 
 export interface ExtractionOptions extends AnalysisOptions {
-  /** Receives the completed fraction, from 0 to 1. */
-  readonly onProgress?: (fraction: number) => void;
+  /** Receives the completed fraction of the whole extraction, from 0 to 1, and the current step. */
+  readonly onProgress?: (fraction: number, step: ExtractionStep) => void;
 }
 
 /**
@@ -27,30 +40,26 @@ export function extractFeatures(
   audio: DecodedAudio,
   options: ExtractionOptions,
 ): Promise<TrackFeatures> {
-  const context = createAnalysisContext(options, options.onProgress);
-  // An async function would keep `audio`, the largest allocation, alive until it returned.
-  return prepareSignal(audio, scopeProgress(context, 0, 0.05)).then(signal =>
-    extractSignalFeatures(signal, context),
-  );
-}
+  const context = createAnalysisContext(options);
 
-/** The progress ranges follow each step's share of the time in `npm run benchmark`. */
-async function extractSignalFeatures(
-  signal: Signal,
-  context: AnalysisContext,
-): Promise<TrackFeatures> {
-  const features: TrackFeatures = {
+  function startStep(step: ExtractionStep): AnalysisContext {
+    const [start, end] = PROGRESS_RANGES[step];
+    options.onProgress?.(start, step);
+    return {
+      ...context,
+      reportProgress: fraction =>
+        options.onProgress?.((1 - fraction) * start + fraction * end, step),
+    };
+  }
+
+  // An async function would keep `audio`, the largest allocation, alive until it returned.
+  return prepareSignal(audio, startStep('signal')).then(async signal => ({
     durationMs: signal.durationMs,
     rmsLevel: signal.rmsLevel,
-    harmony: await extractHarmony(signal, scopeProgress(context, 0.05, 0.2)),
-    melody: await extractMelody(signal, scopeProgress(context, 0.2, 0.65)),
-    rhythm: await extractRhythm(signal, scopeProgress(context, 0.65, 0.82)),
-    sound: await extractSound(signal, scopeProgress(context, 0.82, 0.9)),
-    sharedAudio: await extractSharedAudio(
-      signal,
-      scopeProgress(context, 0.9, 1),
-    ),
-  };
-  context.reportProgress(1);
-  return features;
+    harmony: await extractHarmony(signal, startStep('harmony')),
+    melody: await extractMelody(signal, startStep('melody')),
+    rhythm: await extractRhythm(signal, startStep('rhythm')),
+    sound: await extractSound(signal, startStep('sound')),
+    sharedAudio: await extractSharedAudio(signal, startStep('sharedAudio')),
+  }));
 }

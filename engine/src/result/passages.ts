@@ -1,5 +1,6 @@
+import { PASSAGE_KINDS } from './constants';
 import type { PassageSpan, ScoredSpan } from './dimensionMatch';
-import { PASSAGE_KINDS, type PassageKind } from './schemas';
+import type { PassageKind } from './schemas';
 
 const MAX_PASSAGE_COUNT = 10;
 

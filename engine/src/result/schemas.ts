@@ -1,30 +1,6 @@
 import { z } from 'zod';
 
-export const DIMENSIONS = [
-  'harmony',
-  'melody',
-  'rhythm',
-  'sound',
-  'shared_audio',
-  'other_version',
-] as const;
-export const PASSAGE_KINDS = [
-  'melody',
-  'harmony',
-  'rhythm',
-  'shared_audio',
-] as const;
-export const BANDS = ['Low', 'Moderate', 'High', 'Very high'] as const;
-export const INSTRUMENTS = [
-  'voice',
-  'drums',
-  'bass',
-  'guitar',
-  'piano',
-  'strings',
-  'winds',
-  'synth',
-] as const;
+import { BANDS, DIMENSIONS, INSTRUMENTS, PASSAGE_KINDS } from './constants';
 
 const percentageSchema = z.int().min(0).max(100);
 

@@ -1,5 +1,6 @@
 import { computeSum } from '../math/statistics';
-import { BANDS, type Band, type ComparisonResult } from './schemas';
+import { BANDS } from './constants';
+import type { Band, ComparisonResult } from './schemas';
 
 export const WEIGHTED_DIMENSIONS = [
   'harmony',
