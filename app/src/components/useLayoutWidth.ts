@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** Measures a view for a chart. The width is 0 until the view's `onLayout` has fired. */
+export function useLayoutWidth(): {
+  width: number;
+  onLayout: (event: LayoutChangeEvent) => void;
+} {
+  const [width, setWidth] = useState(0);
+  return { width, onLayout: event => setWidth(event.nativeEvent.layout.width) };
+}
