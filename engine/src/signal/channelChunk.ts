@@ -24,11 +24,12 @@ export function copyPadded<Samples extends Float32Array | Int16Array>(
  */
 export function createChannelChunkReader(
   { channels }: DecodedAudio,
-  sampleCount: number,
+  maxSampleCount: number,
   paddings: readonly number[] = [],
-): (startIndex: number) => Tensor<Float32Array> {
-  const data = new Float32Array(channels.length * sampleCount);
-  return startIndex => {
+): (startIndex: number, sampleCount?: number) => Tensor<Float32Array> {
+  const buffer = new Float32Array(channels.length * maxSampleCount);
+  return (startIndex, sampleCount = maxSampleCount) => {
+    const data = buffer.subarray(0, channels.length * sampleCount);
     channels.forEach((channel, index) => {
       const row = data.subarray(index * sampleCount, (index + 1) * sampleCount);
       copyPadded(channel, startIndex, row, paddings[index]);

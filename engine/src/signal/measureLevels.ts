@@ -26,13 +26,14 @@ export async function measureLevels(
   context: AnalysisContext,
 ): Promise<Levels> {
   const { channels } = audio;
-  const sampleCount = channels[0]?.length ?? 0;
-  const durationMs = Math.round((1000 * sampleCount) / SAMPLE_RATE_HZ);
+  const channelLength = channels[0]?.length ?? 0;
+  const durationMs = Math.round((1000 * channelLength) / SAMPLE_RATE_HZ);
   validateDuration(durationMs);
 
   const blockLevels = new Float32Array(
-    Math.floor(sampleCount / BLOCK_SIZE_SAMPLES),
+    Math.floor(channelLength / BLOCK_SIZE_SAMPLES),
   );
+  const sampleCount = blockLevels.length * BLOCK_SIZE_SAMPLES;
   const means = channels.map(() => 0);
   const minima = channels.map(() => Infinity);
   const maxima = channels.map(() => -Infinity);
@@ -45,13 +46,12 @@ export async function measureLevels(
     startIndex += CHUNK_SIZE_SAMPLES
   ) {
     const outputs = await context.runModel('signal_levels', {
-      channels: readChunk(startIndex),
+      channels: readChunk(
+        startIndex,
+        Math.min(CHUNK_SIZE_SAMPLES, sampleCount - startIndex),
+      ),
     });
-    const blockIndex = startIndex / BLOCK_SIZE_SAMPLES;
-    blockLevels.set(
-      outputs.blockLevels.data.subarray(0, blockLevels.length - blockIndex),
-      blockIndex,
-    );
+    blockLevels.set(outputs.blockLevels.data, startIndex / BLOCK_SIZE_SAMPLES);
     for (let row = 0; row < channels.length; row++) {
       means[row] += outputs.sums.data[row] / sampleCount;
       minima[row] = Math.min(minima[row], outputs.minima.data[row]);

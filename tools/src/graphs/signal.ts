@@ -1,6 +1,5 @@
 import {
   BLOCK_SIZE_SAMPLES,
-  CHUNK_BLOCK_COUNT,
   CHUNK_SIZE_SAMPLES,
   FILTER_RADIUS_SAMPLES,
 } from '@akin/engine/src/signal/parameters';
@@ -18,10 +17,7 @@ export const SIGNAL_GRAPHS: GraphDefinitions = {
 
 /** Per-channel sums and extremes, products between channels, and the level of each block. */
 function buildLevelsGraph(graph: GraphBuilder): void {
-  const channels = graph.addInput('channels', 'float32', [
-    'channel',
-    CHUNK_SIZE_SAMPLES,
-  ]);
+  const channels = graph.addInput('channels', 'float32', ['channel', 'sample']);
   graph.addOutput('sums', graph.addNode('ReduceSum', [channels, [1]]));
   graph.addOutput(
     'minima',
@@ -38,7 +34,7 @@ function buildLevelsGraph(graph: GraphBuilder): void {
 
   const blocks = graph.addNode('Reshape', [
     channels,
-    [-1, CHUNK_BLOCK_COUNT, BLOCK_SIZE_SAMPLES],
+    [0, -1, BLOCK_SIZE_SAMPLES],
   ]);
   const centred = graph.addNode('Sub', [
     blocks,
