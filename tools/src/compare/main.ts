@@ -6,6 +6,7 @@ import { program } from 'commander';
 
 import { exitWithError, resolveArgumentPath } from '../commandLine';
 import { printJsonLines } from '../printJsonLines';
+import { describeOutcome } from './describeOutcome';
 import { PairComparer, type FilePair } from './pairComparer';
 
 interface Options {
@@ -53,7 +54,7 @@ async function printResults(
   const comparer = new PairComparer(pairs.map(resolvePair), coverCheck);
   await printJsonLines('Comparing', pairs, async pair => ({
     ...pair,
-    ...(await comparer.comparePair(resolvePair(pair))),
+    ...describeOutcome(await comparer.comparePair(resolvePair(pair))),
   }));
   await comparer.close();
 }
