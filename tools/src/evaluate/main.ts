@@ -5,6 +5,7 @@ import { evaluateHarmony } from './sections/harmony';
 import { evaluateMelody } from './sections/melody';
 import { evaluateOtherVersion } from './sections/otherVersion';
 import { evaluateRhythm } from './sections/rhythm';
+import { evaluateScore } from './sections/score';
 import { evaluateSharedAudio } from './sections/sharedAudio';
 import { evaluateSound } from './sections/sound';
 
@@ -17,6 +18,7 @@ const SECTIONS: Readonly<
   sound: evaluateSound,
   shared_audio: evaluateSharedAudio,
   other_version: evaluateOtherVersion,
+  score: evaluateScore,
 };
 
 const NAME_COLUMN_WIDTH = 60;
