@@ -1,0 +1,1 @@
+"""Trains the ONNX models of the Akin engine."""

@@ -1,0 +1,1 @@
+"""Procedurally composed songs, rendered to labelled stems."""
