@@ -1,0 +1,26 @@
+import { atomFamily } from 'recoil';
+
+import type { ErrorCode } from '../repositories/comparison';
+
+/** `single` is the song of a catalogue check that has no comparison. */
+export type SlotName = 'A' | 'B' | 'single';
+
+export type SlotContent =
+  | { readonly status: 'empty' }
+  /** `fileName` is null until the picker has handed the file over. */
+  | {
+      readonly status: 'importing';
+      readonly fileName: string | null;
+      readonly abortImport: () => void;
+    }
+  | {
+      readonly status: 'failed';
+      readonly fileName: string | null;
+      readonly errorCode: ErrorCode;
+    }
+  | { readonly status: 'filled'; readonly trackId: string };
+
+export const slotContentState = atomFamily<SlotContent, SlotName>({
+  key: 'slotContent',
+  default: { status: 'empty' },
+});
