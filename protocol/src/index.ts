@@ -1,1 +1,6 @@
+export * from './account';
+export * from './auth';
+export * from './errors';
+export * from './legal';
 export * from './products';
+export * from './purchases';

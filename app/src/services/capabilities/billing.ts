@@ -6,7 +6,7 @@ export interface StoreProduct {
   readonly displayPrice: string;
 }
 
-/** Proof of a paid transaction, which the server verifies with the store. */
+/** Proof of a transaction, which the server verifies with the store. */
 export interface Receipt {
   readonly productId: ProductId;
   /** App Store: the transaction's JWS representation. Google Play: the purchase token. */
@@ -17,8 +17,11 @@ export interface Receipt {
 
 export type BuyResult =
   | { readonly status: 'purchased'; readonly receipt: Receipt }
-  /** Awaiting approval or payment. The receipt arrives later, through the listener. */
-  | { readonly status: 'pending' }
+  /**
+   * Awaiting approval or payment, which the receipt listener reports later.
+   * Google Play issues the receipt already, so the server can follow the payment.
+   */
+  | { readonly status: 'pending'; readonly receipt?: Receipt }
   | { readonly status: 'cancelled' };
 
 export type BillingErrorCode = 'network' | 'unavailable' | 'failed';

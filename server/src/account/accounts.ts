@@ -1,0 +1,43 @@
+import type { Account } from '@akin/protocol';
+
+import { createInvalidSessionError } from '../auth/requireSession';
+import type { Database } from '../database/schema';
+import { getBalance } from '../ledger/balance';
+
+export async function findOrCreateAccountId(
+  database: Database,
+  email: string,
+): Promise<string> {
+  const { id } = await database
+    .insertInto('accounts')
+    .values({ email })
+    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Throws `invalid_session` if the account was deleted during the request. */
+export async function getAccount(
+  database: Database,
+  accountId: string,
+): Promise<Account> {
+  const { email } = await database
+    .selectFrom('accounts')
+    .select('email')
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow(() => createInvalidSessionError());
+  const balance = await getBalance(database, accountId);
+  return { userId: accountId, email, ...balance };
+}
+
+/** Deletes the account, if it exists. Every table that refers to it cascades. */
+export async function deleteAccount(
+  database: Database,
+  filter: { id: string } | { email: string },
+): Promise<void> {
+  await database
+    .deleteFrom('accounts')
+    .where(builder => builder.and(filter))
+    .execute();
+}
