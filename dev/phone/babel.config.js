@@ -1,0 +1,1 @@
+module.exports = require('@akin/app/babel.config');
