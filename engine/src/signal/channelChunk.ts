@@ -1,8 +1,8 @@
-import type { Tensor } from '../inference/inferenceRuntime';
+import type { Tensor, TensorData } from '../inference/inferenceRuntime';
 import type { DecodedAudio } from './signal';
 
 /** Copies `source` from `startIndex` into `target`. Indices outside `source` receive `padding`. */
-export function copyPadded<Samples extends Float32Array | Int16Array>(
+export function copyPadded<Samples extends TensorData>(
   source: Samples,
   startIndex: number,
   target: Samples,
