@@ -1,0 +1,147 @@
+import type { AnalysisContext } from '../inference/analysisContext';
+import type { Tensor } from '../inference/inferenceRuntime';
+import { computeMean, findMaxIndex } from '../math/statistics';
+import { copyPadded } from '../signal/channelChunk';
+import { getPitchClass } from './notation';
+import { ALIGNMENT_ROW_COUNT, PITCH_CLASS_COUNT } from './parameters';
+
+const ALL_TRANSPOSITIONS = Array.from(
+  { length: PITCH_CLASS_COUNT },
+  (_, index) => getPitchClass(index + 5) - 5,
+);
+/** How many of the next best transpositions make up `Alignment.backgroundScore`. */
+const BACKGROUND_TRANSPOSITION_COUNT = 5;
+
+/** `[frame, channel * pitch class]`. Transposing the music rotates every channel. */
+export type PitchClassSequence = Tensor<Float32Array>;
+
+export interface AlignmentProblem {
+  readonly a: PitchClassSequence;
+  readonly b: PitchClassSequence;
+  /** An aligned pair of frames gains its inner product minus this. */
+  readonly threshold: number;
+  /** Cost of skipping a frame of either sequence. */
+  readonly warpCost: number;
+}
+
+export interface Alignment {
+  readonly score: number;
+  /** Pitch of B relative to A, from −5 to 6 semitones. */
+  readonly transposition: number;
+  /** Mean score of the next best transpositions: what these two tracks reach by chance. */
+  readonly backgroundScore: number;
+}
+
+/** The alignments that end at one frame of A. */
+export interface ScoreRow {
+  /** Score of the best alignment that ends at each frame of B. */
+  readonly scores: Float32Array;
+  readonly bestColumn: number;
+}
+
+interface BlockOutputs {
+  readonly nextState: Tensor<Float32Array>;
+  readonly maxScores: Tensor<Float32Array>;
+  readonly scores: Tensor<Float32Array>;
+  readonly bestColumns: Tensor<Int32Array>;
+}
+
+/** Finds the score of the best local alignment over all twelve transpositions. */
+export async function alignSequences(
+  problem: AlignmentProblem,
+  context: AnalysisContext,
+): Promise<Alignment> {
+  let scores = ALL_TRANSPOSITIONS.map(() => 0);
+  await alignBlocks(problem, ALL_TRANSPOSITIONS, context, ({ maxScores }) => {
+    scores = scores.map((score, index) =>
+      Math.max(score, maxScores.data[index]),
+    );
+  });
+  const [score, ...otherScores] = [...scores].sort(
+    (left, right) => right - left,
+  );
+  return {
+    score,
+    transposition: ALL_TRANSPOSITIONS[findMaxIndex(scores)],
+    backgroundScore: computeMean(
+      otherScores.slice(0, BACKGROUND_TRANSPOSITION_COUNT),
+    ),
+  };
+}
+
+/** Returns the alignment matrix of one transposition. */
+export async function computeScoreRows(
+  problem: AlignmentProblem,
+  transposition: number,
+  context: AnalysisContext,
+): Promise<ScoreRow[]> {
+  const [columnCount] = problem.b.dims;
+  const rows: ScoreRow[] = [];
+  await alignBlocks(
+    problem,
+    [transposition],
+    context,
+    ({ scores, bestColumns }) => {
+      for (let row = 0; row < ALIGNMENT_ROW_COUNT; row++) {
+        rows.push({
+          scores: scores.data.subarray(
+            row * columnCount,
+            (row + 1) * columnCount,
+          ),
+          bestColumn: bestColumns.data[row],
+        });
+      }
+    },
+  );
+  return rows.slice(0, problem.a.dims[0]);
+}
+
+async function alignBlocks(
+  { a, b, threshold, warpCost }: AlignmentProblem,
+  transpositions: readonly number[],
+  context: AnalysisContext,
+  onBlock: (outputs: BlockOutputs) => void,
+): Promise<void> {
+  const [rowCount, vectorSize] = a.dims;
+  const [columnCount] = b.dims;
+  const rowVectors = new Float32Array(ALIGNMENT_ROW_COUNT * vectorSize);
+  const inputs = {
+    rowVectors: { data: rowVectors, dims: [ALIGNMENT_ROW_COUNT, vectorSize] },
+    columnVectors: b,
+    rotations: createRotations(transpositions, vectorSize),
+    threshold: { data: Float32Array.of(threshold), dims: [1] },
+    warpCost: { data: Float32Array.of(warpCost), dims: [1] },
+  };
+  let state: Tensor = {
+    data: new Float32Array(2 * transpositions.length * columnCount),
+    dims: [2, transpositions.length, columnCount],
+  };
+  for (let row = 0; row < rowCount; row += ALIGNMENT_ROW_COUNT) {
+    copyPadded(a.data, row * vectorSize, rowVectors);
+    const outputs: BlockOutputs = await context.runModel('harmony_alignment', {
+      ...inputs,
+      state,
+    });
+    state = outputs.nextState;
+    onBlock(outputs);
+    context.reportProgress(Math.min(1, (row + ALIGNMENT_ROW_COUNT) / rowCount));
+  }
+}
+
+/** Returns, for each transposition, the source index of every element of a transposed vector. */
+function createRotations(
+  transpositions: readonly number[],
+  vectorSize: number,
+): Tensor<Int32Array> {
+  const indices = transpositions.flatMap(semitones =>
+    Array.from(
+      { length: vectorSize },
+      (_, index) =>
+        index - getPitchClass(index) + getPitchClass(index - semitones),
+    ),
+  );
+  return {
+    data: Int32Array.from(indices),
+    dims: [transpositions.length, vectorSize],
+  };
+}
