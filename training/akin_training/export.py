@@ -19,13 +19,15 @@ def export_model(
     input_shapes: Mapping[str, Sequence[int]],
     output_names: Sequence[str],
     dynamic_axes: Mapping[str, Mapping[int, str]] | None = None,
+    input_type: torch.dtype = torch.float32,
 ) -> None:
     """Write `engine/models/<model_name>.onnx` and `training/fixtures/<model_name>.json`.
 
-    `input_shapes` names the float32 arguments of `model.forward` in order.
+    `input_shapes` names the arguments of `model.forward` in order.
+    `input_type` is float32 or int8.
     """
     model.eval()
-    inputs = tuple(_create_fixture_input(shape) for shape in input_shapes.values())
+    inputs = tuple(_create_fixture_input(shape, input_type) for shape in input_shapes.values())
     torch.onnx.export(
         model,
         inputs,
@@ -40,16 +42,19 @@ def export_model(
         result = model(*inputs)
     outputs = result if isinstance(result, tuple) else (result,)
     fixture = {
+        "inputType": str(input_type).removeprefix("torch."),
         "inputDims": input_shapes,
         "outputs": dict(zip(output_names, map(_sample_output, outputs), strict=True)),
     }
     (FIXTURE_DIRECTORY / f"{model_name}.json").write_text(json.dumps(fixture))
 
 
-def _create_fixture_input(shape: Sequence[int]) -> torch.Tensor:
-    """Return quadratic residues scaled to [0, 1), which trainedModels.test.ts also computes."""
-    indices = torch.arange(math.prod(shape))
-    return (indices * indices % _INPUT_MODULUS / _INPUT_MODULUS).reshape(*shape)
+def _create_fixture_input(shape: Sequence[int], input_type: torch.dtype) -> torch.Tensor:
+    """Return scaled quadratic residues, which trainedModels.test.ts also computes."""
+    residues = torch.arange(math.prod(shape)).reshape(*shape).square() % _INPUT_MODULUS
+    if input_type == torch.int8:
+        return (residues % 128 - 96).to(input_type)
+    return residues / _INPUT_MODULUS
 
 
 def _sample_output(output: torch.Tensor) -> dict[str, object]:
