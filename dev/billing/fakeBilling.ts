@@ -5,7 +5,7 @@ import {
   type Billing,
   type Receipt,
   type StoreProduct,
-} from '../../app/src/services/capabilities/billing';
+} from '@akin/app/src/services/capabilities/billing';
 import { encodeFakeReceipt, type FakeTransaction } from './fakeReceipt';
 
 const DISPLAY_PRICES: Record<ProductId, string> = {

@@ -1,6 +1,6 @@
 import type { PlanId, ProductId } from '@akin/protocol';
 
-import type { Receipt } from '../../app/src/services/capabilities/billing';
+import type { Receipt } from '@akin/app/src/services/capabilities/billing';
 
 const TOKEN_PREFIX = 'fake:';
 

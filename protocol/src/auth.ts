@@ -8,19 +8,19 @@ export const CODE_LENGTH = 6;
 const BLANK_CHARACTERS = /[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 
 /** Removes blank characters and maps full-width letters and digits to ASCII. */
-function normalizeInput(text: string): string {
+function normaliseInput(text: string): string {
   return text.normalize('NFKC').replace(BLANK_CHARACTERS, '');
 }
 
 export const emailSchema = z
   .string()
-  .overwrite(text => normalizeInput(text).toLowerCase())
+  .overwrite(text => normaliseInput(text).toLowerCase())
   .max(254)
   .pipe(z.email());
 
 export const codeSchema = z
   .string()
-  .overwrite(normalizeInput)
+  .overwrite(normaliseInput)
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`));
 
 export const codeRequestSchema = z.object({ email: emailSchema });

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { logUnlessRecoverable } from '../../services/account/recoverableErrors';
+import { useSession } from '../../state/account';
+import { useServices } from '../../state/services';
+
+const DELETION_RETRY_INTERVAL_MS = 30_000;
+
+/** Keeps the account current: at launch, after sign-in and on each return to the app. */
+export function useAccountSynchronisation(): void {
+  const { capabilities, purchaseService, synchroniseAccount } = useServices();
+  const { status } = useSession();
+
+  useEffect(
+    () =>
+      capabilities.billing.addReceiptListener(receipt => {
+        purchaseService.deliverReceipt(receipt).catch(logUnlessRecoverable);
+      }),
+    [capabilities, purchaseService],
+  );
+
+  useEffect(() => {
+    if (status !== 'signed_in' && status !== 'deletion_pending') {
+      return undefined;
+    }
+    function synchroniseInBackground(): void {
+      synchroniseAccount().catch(logUnlessRecoverable);
+    }
+
+    synchroniseInBackground();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        synchroniseInBackground();
+      }
+    });
+    const retryTimer =
+      status === 'deletion_pending'
+        ? setInterval(synchroniseInBackground, DELETION_RETRY_INTERVAL_MS)
+        : undefined;
+    return () => {
+      subscription.remove();
+      clearInterval(retryTimer);
+    };
+  }, [status, synchroniseAccount]);
+}
