@@ -1,0 +1,157 @@
+import { Midi, type Track } from '@tonejs/midi';
+import seedrandom from 'seedrandom';
+import { Chord, Note } from 'tonal';
+
+export interface Section {
+  /** Notes with their length in beats (default 1); `-` is a rest. */
+  readonly melody: string;
+  /** One triad per `CHORD_BEATS`. They set the length of the section. */
+  readonly chords: string;
+}
+
+export interface Piece {
+  readonly title: string;
+  readonly bpm: number;
+  readonly transposeSemitones: number;
+  readonly sections: readonly Section[];
+  /** General MIDI program of each part. */
+  readonly programs: Readonly<Record<PitchedPart, number>>;
+  /** One bar of 16 steps per drum, with `x` where it is struck. */
+  readonly drums: Readonly<Record<keyof typeof DRUMS, string>>;
+}
+
+type PitchedPart = 'lead' | 'arpeggio' | 'pad' | 'bass';
+
+interface ScoreNote {
+  readonly pitch: number;
+  readonly startBeat: number;
+  readonly beatCount: number;
+  readonly velocity: number;
+}
+
+const CHORD_BEATS = 2;
+const DRUM_CHANNEL = 9;
+const PAN_CONTROLLER = 10;
+const DRUMS = {
+  kick: { pitch: 36, velocity: 0.7 },
+  snare: { pitch: 38, velocity: 0.55 },
+  hiHat: { pitch: 42, velocity: 0.5 },
+};
+
+/** Arranges `piece` for a small band, with seeded variation in timing and loudness. */
+export function arrangePiece(piece: Piece): Midi {
+  const midi = new Midi();
+  const getRandom = seedrandom(piece.title);
+  const beatSeconds = 60 / piece.bpm;
+
+  function addTrack(
+    notes: readonly ScoreNote[],
+    channel: number,
+    transposeSemitones: number,
+  ): Track {
+    const track = midi.addTrack();
+    track.channel = channel;
+    for (const note of notes) {
+      track.addNote({
+        midi: note.pitch + transposeSemitones,
+        time: note.startBeat * beatSeconds + 0.012 * getRandom(),
+        duration: 0.95 * note.beatCount * beatSeconds,
+        velocity: note.velocity + 0.08 * getRandom(),
+      });
+    }
+    return track;
+  }
+
+  const chords = piece.sections.flatMap(section => splitTokens(section.chords));
+  const parts: { name: PitchedPart; notes: ScoreNote[]; pan: number }[] = [
+    { name: 'lead', notes: writeLead(piece.sections), pan: 0.5 },
+    { name: 'arpeggio', notes: chords.flatMap(writeArpeggio), pan: 0.3 },
+    { name: 'pad', notes: chords.flatMap(writePad), pan: 0.7 },
+    { name: 'bass', notes: chords.map(writeBassNote), pan: 0.5 },
+  ];
+  parts.forEach(({ name, notes, pan }, channel) => {
+    const track = addTrack(notes, channel, piece.transposeSemitones);
+    track.instrument.number = piece.programs[name];
+    track.addCC({ number: PAN_CONTROLLER, value: pan, time: 0 });
+  });
+  // The drums rest in the last bar.
+  addTrack(
+    writeDrums(piece.drums, chords.length * CHORD_BEATS - 4),
+    DRUM_CHANNEL,
+    0,
+  );
+  return midi;
+}
+
+function writeLead(sections: readonly Section[]): ScoreNote[] {
+  const notes: ScoreNote[] = [];
+  let sectionStartBeat = 0;
+  for (const section of sections) {
+    let startBeat = sectionStartBeat;
+    for (const token of splitTokens(section.melody)) {
+      const [name, length = '1'] = token.split(':');
+      const pitch = Note.midi(name);
+      if (pitch !== null) {
+        notes.push({
+          pitch,
+          startBeat,
+          beatCount: Number(length),
+          velocity: 0.72,
+        });
+      }
+      startBeat += Number(length);
+    }
+    sectionStartBeat += splitTokens(section.chords).length * CHORD_BEATS;
+  }
+  return notes;
+}
+
+function writeArpeggio(chord: string, chordIndex: number): ScoreNote[] {
+  const [low, middle, high] = voiceChord(chord, 52).sort(
+    (left, right) => left - right,
+  );
+  return [low, high, middle, high].map((pitch, noteIndex) => ({
+    pitch,
+    startBeat: chordIndex * CHORD_BEATS + noteIndex / 2,
+    beatCount: noteIndex === 3 ? 0.5 : 1,
+    velocity: noteIndex === 0 ? 0.6 : 0.5,
+  }));
+}
+
+function writePad(chord: string, chordIndex: number): ScoreNote[] {
+  return voiceChord(chord, 55).map(pitch => ({
+    pitch,
+    startBeat: chordIndex * CHORD_BEATS,
+    beatCount: CHORD_BEATS,
+    velocity: 0.36,
+  }));
+}
+
+function writeBassNote(chord: string, chordIndex: number): ScoreNote {
+  return {
+    pitch: voiceChord(chord, 36)[0],
+    startBeat: chordIndex * CHORD_BEATS,
+    beatCount: CHORD_BEATS,
+    velocity: 0.55,
+  };
+}
+
+/** Returns the MIDI pitches of `chord`, root first, in the octave above `lowestPitch`. */
+function voiceChord(chord: string, lowestPitch: number): number[] {
+  return Chord.get(chord).notes.map(
+    name => lowestPitch + ((Note.chroma(name) - (lowestPitch % 12) + 12) % 12),
+  );
+}
+
+function writeDrums(patterns: Piece['drums'], beatCount: number): ScoreNote[] {
+  const steps = Array.from({ length: 4 * beatCount + 1 }, (_, step) => step);
+  return (['kick', 'snare', 'hiHat'] as const).flatMap(drum =>
+    steps
+      .filter(step => patterns[drum][step % 16] === 'x')
+      .map(step => ({ ...DRUMS[drum], startBeat: step / 4, beatCount: 0.25 })),
+  );
+}
+
+function splitTokens(notation: string): string[] {
+  return notation.match(/\S+/g) ?? [];
+}
