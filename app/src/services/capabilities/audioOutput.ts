@@ -2,6 +2,7 @@
 // Times are seconds on the clock of the context.
 
 export interface WebAudioParam {
+  value: number;
   setValueAtTime(value: number, startTime: number): unknown;
   linearRampToValueAtTime(value: number, endTime: number): unknown;
   setTargetAtTime(

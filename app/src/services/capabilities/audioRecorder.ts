@@ -11,8 +11,10 @@ export interface AudioRecorder {
    * Rejects when the microphone is unavailable.
    */
   start(onProgress: (progress: RecordingProgress) => void): Promise<void>;
-  /** Ends the take and returns the URI of its file. */
+  /** Ends the take and returns the URI of its file. May reject for a take under a second. */
   stop(): Promise<string>;
+  /** Returns the URI of a temporary copy of the take, so that a failed import cannot lose it. */
+  copyTake(): Promise<string>;
   /** Deletes the file of the last take. Succeeds when there is none. */
   deleteTake(): Promise<void>;
 }

@@ -1,0 +1,176 @@
+import { clamp, SAMPLE_RATE_HZ } from '@akin/engine';
+
+import type {
+  AudioSession,
+  PitchShiftOptions,
+  PitchShiftSource,
+  WebAudioBuffer,
+  WebAudioContext,
+  WebAudioParam,
+} from '../capabilities/audioOutput';
+import type { Clip } from './clip';
+import type { Pair, Side } from './sides';
+
+/** Time for scheduled events to reach the audio thread. */
+const SCHEDULING_LEAD_SECONDS = 0.01;
+const EDGE_FADE_SECONDS = 0.01;
+const GAIN_TIME_CONSTANT_SECONDS = 0.008;
+/** A released voice has decayed by more than 100 dB after this time. */
+export const RELEASE_SECONDS = 0.1;
+/** A time stretcher drops its buffered output when its input ends, so the input ends in silence. */
+const PADDING_SAMPLES = SAMPLE_RATE_HZ;
+
+export interface Voice extends PitchShiftOptions {
+  readonly side: Side;
+  readonly clip: Clip;
+  readonly gain: number;
+}
+
+/** When the voices are heard. Progress is the position in a clip, from 0 to 1. */
+export interface Schedule {
+  readonly startProgress: number;
+  readonly delayMs: number;
+  /** How long each side then plays. 0 for a side without a voice. */
+  readonly durationsMs: Pair<number>;
+}
+
+export interface Mixer {
+  /**
+   * Starts `voices` together and fades the previous ones out. With a
+   * `startProgress` of null they continue from the position of the previous ones.
+   */
+  playVoices(
+    voices: readonly Voice[],
+    startProgress: number | null,
+  ): Promise<Schedule>;
+  setGains(gains: Pair<number>): void;
+  /** Fades out and returns the progress reached. */
+  stopVoices(): number;
+}
+
+interface ActiveVoice {
+  readonly side: Side;
+  readonly source: PitchShiftSource;
+  readonly level: WebAudioParam;
+  readonly startProgress: number;
+  readonly startTime: number;
+  readonly endTime: number;
+}
+
+export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
+  const { context } = session;
+  const buffers = new WeakMap<Clip, WebAudioBuffer>();
+  let activeVoices: ActiveVoice[] = [];
+
+  function createSource({
+    clip,
+    playbackRate,
+    detuneSemitones,
+  }: Voice): Promise<PitchShiftSource> {
+    const buffer = buffers.get(clip) ?? createPaddedBuffer(context, clip);
+    buffers.set(clip, buffer);
+    return session.createPitchShiftSource(buffer, {
+      playbackRate,
+      detuneSemitones,
+    });
+  }
+
+  /** Returns the progress of the first voice at `time`. */
+  function releaseVoices(time: number): number {
+    for (const { level, source } of activeVoices) {
+      level.setTargetAtTime(0, time, GAIN_TIME_CONSTANT_SECONDS);
+      source.stop(time + RELEASE_SECONDS);
+    }
+    const progress =
+      activeVoices.length > 0 ? getProgress(activeVoices[0], time) : 0;
+    activeVoices = [];
+    return progress;
+  }
+
+  return {
+    async playVoices(voices, requestedProgress) {
+      const sources = await Promise.all(voices.map(createSource));
+      const delaySeconds =
+        SCHEDULING_LEAD_SECONDS +
+        Math.max(...sources.map(source => source.latencySeconds));
+      const startTime = context.currentTime + delaySeconds;
+      const reachedProgress = releaseVoices(startTime);
+      const startProgress = requestedProgress ?? reachedProgress;
+      activeVoices = voices.map((voice, index) =>
+        startVoice(context, voice, sources[index], startProgress, startTime),
+      );
+
+      const durationsMs = { A: 0, B: 0 };
+      for (const { side, endTime } of activeVoices) {
+        durationsMs[side] = 1000 * (endTime - startTime);
+      }
+      return { startProgress, delayMs: 1000 * delaySeconds, durationsMs };
+    },
+    setGains(gains) {
+      for (const { level, side } of activeVoices) {
+        level.setTargetAtTime(
+          gains[side],
+          context.currentTime,
+          GAIN_TIME_CONSTANT_SECONDS,
+        );
+      }
+    },
+    stopVoices: () =>
+      releaseVoices(context.currentTime + SCHEDULING_LEAD_SECONDS),
+  };
+}
+
+function createPaddedBuffer(
+  context: WebAudioContext,
+  { channels }: Clip,
+): WebAudioBuffer {
+  const buffer = context.createBuffer(
+    channels.length,
+    channels[0].length + PADDING_SAMPLES,
+    SAMPLE_RATE_HZ,
+  );
+  // On the phone, `copyToChannel` ignores the offset and length of a view.
+  channels.forEach((samples, index) =>
+    buffer.getChannelData(index).set(samples),
+  );
+  return buffer;
+}
+
+/** Connects source → envelope → level → destination, so that the voice is heard from `startTime`. */
+function startVoice(
+  context: WebAudioContext,
+  { side, clip, gain, playbackRate }: Voice,
+  source: PitchShiftSource,
+  startProgress: number,
+  startTime: number,
+): ActiveVoice {
+  const clipSeconds = clip.channels[0].length / SAMPLE_RATE_HZ;
+  const remainingSeconds = ((1 - startProgress) * clipSeconds) / playbackRate;
+  const endTime = startTime + Math.max(remainingSeconds, 3 * EDGE_FADE_SECONDS);
+
+  const envelope = context.createGain();
+  envelope.gain.value = 0;
+  envelope.gain.setValueAtTime(0, startTime);
+  envelope.gain.linearRampToValueAtTime(1, startTime + EDGE_FADE_SECONDS);
+  envelope.gain.setValueAtTime(1, endTime - EDGE_FADE_SECONDS);
+  envelope.gain.linearRampToValueAtTime(0, endTime);
+  const level = context.createGain();
+  level.gain.value = gain;
+
+  source.connect(envelope);
+  envelope.connect(level);
+  level.connect(context.destination);
+  source.start(startTime - source.latencySeconds, startProgress * clipSeconds);
+  return { side, source, level: level.gain, startProgress, startTime, endTime };
+}
+
+function getProgress(
+  { startProgress, startTime, endTime }: ActiveVoice,
+  time: number,
+): number {
+  return (
+    startProgress +
+    (1 - startProgress) *
+      clamp((time - startTime) / (endTime - startTime), 0, 1)
+  );
+}

@@ -1,0 +1,131 @@
+import pLimit from 'p-limit';
+
+import type { AudioSession } from '../capabilities/audioOutput';
+import type { ListeningCapabilities } from '../capabilities/listeningCapabilities';
+import { logError } from '../errors';
+import { addInterruptionListener } from './interruptions';
+import {
+  createMixer,
+  RELEASE_SECONDS,
+  type Mixer,
+  type Schedule,
+  type Voice,
+} from './mixer';
+import type { Pair } from './sides';
+
+interface TransportListener {
+  /** Reports each start, stop and seek. */
+  onSchedule(schedule: Schedule): void;
+  onEnd(): void;
+  onInterruption(): void;
+  /** The audio device could not be opened, as during a call. */
+  onFailure(): void;
+}
+
+/**
+ * Runs the mixer on the audio device. Commands take effect in order. A
+ * `progress` of null keeps the current position.
+ */
+export interface Transport {
+  playVoices(voices: readonly Voice[], progress: number | null): void;
+  stopVoices(progress: number | null): void;
+  setGains(gains: Pair<number>): void;
+  /** Releases the audio device. The next `playVoices` opens it again. */
+  closeDevice(): void;
+}
+
+export function createStoppedSchedule(progress: number): Schedule {
+  return { startProgress: progress, delayMs: 0, durationsMs: { A: 0, B: 0 } };
+}
+
+export function createTransport(
+  { audioInterruptions, audioOutput }: ListeningCapabilities,
+  listener: TransportListener,
+): Transport {
+  const enqueue = pLimit(1);
+  let device: {
+    session: AudioSession;
+    mixer: Mixer;
+    removeInterruptionListener(): void;
+  } | null = null;
+  /** Null while the mixer is playing and therefore knows the position. */
+  let stoppedProgress: number | null = 0;
+  let endTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function openMixer(): Promise<Mixer> {
+    if (!device) {
+      const session = await audioOutput.openSession();
+      device = {
+        session,
+        mixer: createMixer(session),
+        removeInterruptionListener: addInterruptionListener(
+          audioInterruptions,
+          () => {
+            // After an interruption, iOS does not restart the engine of an open session.
+            enqueue(closeDevice).catch(logError);
+            listener.onInterruption();
+          },
+        ),
+      };
+    }
+    return device.mixer;
+  }
+
+  async function playVoices(
+    voices: readonly Voice[],
+    progress: number | null,
+  ): Promise<void> {
+    clearTimeout(endTimer);
+    const mixer = await openMixer();
+    const schedule = await mixer.playVoices(
+      voices,
+      progress ?? stoppedProgress,
+    );
+    stoppedProgress = null;
+    const { delayMs, durationsMs } = schedule;
+    endTimer = setTimeout(
+      listener.onEnd,
+      delayMs + Math.max(durationsMs.A, durationsMs.B),
+    );
+    listener.onSchedule(schedule);
+  }
+
+  function stopVoices(progress: number | null): void {
+    clearTimeout(endTimer);
+    const reachedProgress = device?.mixer.stopVoices() ?? 0;
+    stoppedProgress = progress ?? stoppedProgress ?? reachedProgress;
+    listener.onSchedule(createStoppedSchedule(stoppedProgress));
+  }
+
+  async function closeDevice(): Promise<void> {
+    stopVoices(null);
+    if (device) {
+      const { session, removeInterruptionListener } = device;
+      device = null;
+      removeInterruptionListener();
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, 1000 * RELEASE_SECONDS),
+      );
+      await session.close();
+    }
+  }
+
+  return {
+    playVoices(voices, progress) {
+      enqueue(playVoices, voices, progress).catch(error => {
+        logError(error);
+        enqueue(closeDevice).catch(logError);
+        listener.onFailure();
+      });
+    },
+    stopVoices(progress) {
+      enqueue(stopVoices, progress).catch(logError);
+    },
+    setGains(gains) {
+      enqueue(() => device?.mixer.setGains(gains)).catch(logError);
+    },
+    closeDevice() {
+      enqueue(closeDevice).catch(logError);
+    },
+  };
+}
