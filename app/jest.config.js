@@ -7,6 +7,7 @@ const COMPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/react-native-skia',
   '@fortawesome/react-native-fontawesome',
+  'recoil',
   'standard-navigation',
   'jose',
   'cookie',

@@ -68,7 +68,7 @@ export function createCoreDoubles() {
     exampleAudio: {
       copyExampleFile: async side =>
         createTemporaryCopy(
-          path.join(EXAMPLE_DIRECTORY, `example-${side.toLowerCase()}.m4a`),
+          path.join(EXAMPLE_DIRECTORY, `${side.toLowerCase()}.mp3`),
         ),
     },
     filePicker: createFakeFilePicker(),

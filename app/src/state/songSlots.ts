@@ -1,6 +1,9 @@
-import { atomFamily } from 'recoil';
+import { atomFamily, useRecoilValue } from 'recoil';
 
 import type { ErrorCode } from '../repositories/comparison';
+import type { Track } from '../repositories/track';
+import type { Loaded } from './recordState';
+import { useTrack } from './tracks';
 
 /** `single` is the song of a catalogue check that has no comparison. */
 export type SlotName = 'A' | 'B' | 'single';
@@ -24,3 +27,9 @@ export const slotContentState = atomFamily<SlotContent, SlotName>({
   key: 'slotContent',
   default: { status: 'empty' },
 });
+
+/** Returns null unless the slot is filled. */
+export function useSlotTrack(slot: SlotName): Loaded<Track> {
+  const content = useRecoilValue(slotContentState(slot));
+  return useTrack(content.status === 'filled' ? content.trackId : null);
+}

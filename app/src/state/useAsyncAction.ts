@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { ErrorCode } from '../repositories/comparison';
 import { classifyError } from '../services/errors';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[]> {
   /** Does nothing while an earlier call is running, so a double tap acts once. */
   readonly run: (...actionArguments: Arguments) => void;
   readonly isRunning: boolean;

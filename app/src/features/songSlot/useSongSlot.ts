@@ -51,7 +51,7 @@ export function useSongSlot(slot: SlotName): SongSlotActions {
           const track = await trackService.importTrack({
             uri: file.uri,
             source: 'file',
-            title: getTitleFromFileName(fileName),
+            title: getTitleFromFileName(file.name),
             signal,
           });
           if (signal.aborted) {

@@ -22,8 +22,9 @@ export interface ComparisonService {
   ): Promise<string>;
   /** Queues a failed or cancelled comparison again. */
   retryComparison(comparison: Comparison): void;
-  /** The record stays, so that it can be retried, until `deleteComparison` or the next launch. */
+  /** The record stays, so that it can be retried, until `deleteIfCancelled` or the next launch. */
   cancelComparison(comparisonId: string): Promise<void>;
+  deleteIfCancelled(comparisonId: string): Promise<void>;
   /** Replaces a finished result by one with the other-version check. If it rejects, the old result stands. */
   addCoverCheck(comparison: Comparison): Promise<void>;
   /** Its result, cache files and unused tracks are then removed in the background. */
@@ -160,6 +161,12 @@ export function createComparisonService({
       if (analysisQueue.hasTask(id)) {
         analysisQueue.abortTask(id);
         await setOutcome(id, { status: 'cancelled', ...NO_ERROR });
+      }
+    },
+
+    async deleteIfCancelled(id) {
+      if (analysisRuns.getRun(id)?.status === 'cancelled') {
+        await deleteComparison(id);
       }
     },
 

@@ -1,7 +1,7 @@
 import type { CoreCapabilities } from '../capabilities/coreCapabilities';
 import type { CoreServices } from '../createCoreServices';
 
-const EXAMPLE_TITLES = { A: 'Greensleeves', B: 'Night Ferry' };
+const EXAMPLE_TITLES = { A: 'County Down', B: 'Night Ferry' };
 
 /** Imports the bundled pair, starts its comparison and resolves to the comparison id. */
 export async function startExampleComparison(

@@ -1,0 +1,51 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useServices } from '../../state/services';
+import { useCoverCheckSetting } from '../../state/settings';
+import { useSlotTrack } from '../../state/songSlots';
+import { useAsyncAction, type AsyncAction } from '../../state/useAsyncAction';
+
+interface NewComparison {
+  readonly hint: string;
+  readonly isReady: boolean;
+  readonly areTracksIdentical: boolean;
+  readonly coverCheck: boolean;
+  readonly setCoverCheck: (coverCheck: boolean) => void;
+  readonly start: AsyncAction<[]>;
+}
+
+export function useNewComparison(): NewComparison {
+  const navigation = useNavigation();
+  const { comparisonService } = useServices();
+  const trackA = useSlotTrack('A');
+  const trackB = useSlotTrack('B');
+  const [coverCheck, setCoverCheck] = useCoverCheckSetting();
+  const isReady = Boolean(trackA && trackB);
+
+  const start = useAsyncAction(async () => {
+    if (trackA && trackB) {
+      const comparisonId = await comparisonService.startComparison({
+        trackAId: trackA.id,
+        trackBId: trackB.id,
+        coverCheck,
+      });
+      navigation.dispatch(StackActions.replace('Analysing', { comparisonId }));
+    }
+  });
+
+  return {
+    hint: `${describeNextStep(Boolean(trackA), Boolean(trackB))} Nothing is uploaded.`,
+    isReady,
+    areTracksIdentical: isReady && trackA?.sha256 === trackB?.sha256,
+    coverCheck,
+    setCoverCheck,
+    start,
+  };
+}
+
+function describeNextStep(hasTrackA: boolean, hasTrackB: boolean): string {
+  if (hasTrackA === hasTrackB) {
+    return hasTrackA ? 'Comparing is free.' : 'Add two songs.';
+  }
+  return `Add song ${hasTrackA ? 'B' : 'A'} to compare.`;
+}

@@ -1,0 +1,32 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+
+import { Screen } from '../components/Screen';
+import {
+  ANALYSING_HEADER,
+  AnalysisView,
+} from '../features/analysing/AnalysisView';
+import { useComparisonWithTracks } from '../state/comparisons';
+
+export function AnalysingScreen({
+  route,
+}: StaticScreenProps<{ comparisonId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const records = useComparisonWithTracks(route.params.comparisonId);
+  const isDeleted = records === null;
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  return records ? (
+    <AnalysisView {...records} />
+  ) : (
+    <Screen header={ANALYSING_HEADER} />
+  );
+}

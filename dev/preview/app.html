@@ -1,0 +1,8 @@
+<!doctype html>
+<html lang="en-GB">
+  <meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1" />
+  <title>Akin</title>
+  <div id="root"></div>
+  <script type="module" src="./main.ts"></script>
+</html>

@@ -1,0 +1,4 @@
+import { createBrowserCapabilities } from './browserCapabilities';
+import { mountApp } from './mountApp';
+
+void createBrowserCapabilities().then(mountApp);

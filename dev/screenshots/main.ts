@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import { launchChromium } from '../preview/launchChromium';
+import { serveBuiltPage } from '../preview/serveBuiltPage';
+import { runScenario } from './runScenario';
+import { accountScenarios } from './scenarios/account';
+import { analysingScenarios } from './scenarios/analysing';
+import { homeScenarios } from './scenarios/home';
+import { listeningScenarios } from './scenarios/listening';
+import { newComparisonScenarios } from './scenarios/newComparison';
+
+const SCENARIOS = [
+  ...homeScenarios,
+  ...newComparisonScenarios,
+  ...analysingScenarios,
+  ...listeningScenarios,
+  ...accountScenarios,
+];
+
+/** Runs the scenarios whose name starts with one of `prefixes`, or all of them. */
+async function captureScreenshots(prefixes: readonly string[]): Promise<void> {
+  const scenarios = SCENARIOS.filter(
+    ({ name }) =>
+      prefixes.length === 0 || prefixes.some(prefix => name.startsWith(prefix)),
+  );
+  if (scenarios.length === 0) {
+    throw new Error(
+      `No scenario starts with ${prefixes.join(' or ')}. The names are: ${SCENARIOS.map(({ name }) => name).join(', ')}`,
+    );
+  }
+
+  const server = await serveBuiltPage(path.join(__dirname, 'page/index.html'));
+  const browser = await launchChromium();
+  for (const scenario of scenarios) {
+    try {
+      await runScenario(scenario, browser, server.url);
+    } catch (error) {
+      console.error(`Scenario ${scenario.name} failed:`, error);
+      process.exitCode = 1;
+    }
+  }
+  await browser.close();
+  await server.close();
+}
+
+void captureScreenshots(process.argv.slice(2));
