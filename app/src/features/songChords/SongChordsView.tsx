@@ -1,0 +1,107 @@
+import { formatTime } from '@akin/engine';
+import { faMusic } from '@fortawesome/free-solid-svg-icons/faMusic';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Header } from '../../components/Header';
+import { MessageState } from '../../components/MessageState';
+import { Notation } from '../../components/Notation';
+import { Notice } from '../../components/Notice';
+import { PlayButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { Tabs } from '../../components/Tabs';
+import { Text } from '../../components/Text';
+import { Waveform } from '../../components/Waveform';
+import { SIDES, type Side } from '../../services/listening/sides';
+import type { FinishedComparison } from '../../state/comparisons';
+import { PAGE_MARGIN, SPACING } from '../../theme';
+import { useTrackPlayback } from '../playback/useTrackPlayback';
+import { describeTempo } from '../results/trackDescriptions';
+import { ChordChart } from './ChordChart';
+
+const TAB_OPTIONS = SIDES.map(side => ({ value: side, label: `Song ${side}` }));
+
+export function SongChordsView({
+  records,
+}: {
+  readonly records: FinishedComparison;
+}): ReactElement {
+  const [side, setSide] = useState<Side>(
+    records.result.trackA.progression.length > 0 ? 'A' : 'B',
+  );
+  const track = records[`track${side}`];
+  const profile = records.result[`track${side}`];
+  const playback = useTrackPlayback(track);
+  const facts = [
+    profile.key,
+    describeTempo(profile).value,
+    formatTime(track.durationMs),
+  ];
+
+  return (
+    <Screen
+      header={<Header title="Whole-song chords" />}
+      isScrollable={false}
+      footer={
+        <>
+          {playback.status === 'failed' && (
+            <Notice
+              title="This song could not be played"
+              message="Its audio may no longer be on this phone."
+            />
+          )}
+          <View style={styles.transport}>
+            <PlayButton
+              title={track.title}
+              diameter={52}
+              isPlaying={playback.isPlaying}
+              onPress={playback.togglePlayback}
+            />
+            <View style={styles.waveform}>
+              <Waveform
+                levels={track.waveform}
+                height={44}
+                accessibilityLabel={`Waveform of ${track.title}`}
+                color="disabled"
+                playedColor="foreground"
+                playhead={playback.progress}
+              />
+            </View>
+          </View>
+        </>
+      }
+    >
+      <View style={styles.heading}>
+        <Tabs options={TAB_OPTIONS} value={side} onValueChange={setSide} />
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {track.title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          <Notation text={facts.filter(Boolean).join(' · ')} />
+        </Text>
+      </View>
+      {profile.progression.length > 0 ? (
+        <ChordChart
+          key={side}
+          chords={profile.chords}
+          durationMs={track.durationMs}
+          playback={playback}
+        />
+      ) : (
+        <MessageState icon={faMusic} title="No chords heard" />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.md },
+  title: { marginTop: SPACING.md },
+  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  waveform: { flex: 1 },
+});

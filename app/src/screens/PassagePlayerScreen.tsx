@@ -1,0 +1,24 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { PassagePlayerView } from '../features/passagePlayer/PassagePlayerView';
+import { ComparisonLoader } from '../features/results/ComparisonLoader';
+
+export function PassagePlayerScreen({
+  route,
+}: StaticScreenProps<{
+  comparisonId: string;
+  passageIndex: number;
+}>): ReactElement {
+  const { comparisonId, passageIndex } = route.params;
+  return (
+    <ComparisonLoader comparisonId={comparisonId} title="Passage">
+      {records => (
+        <PassagePlayerView
+          records={records}
+          initialPassageIndex={passageIndex}
+        />
+      )}
+    </ComparisonLoader>
+  );
+}
