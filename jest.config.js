@@ -1,7 +1,7 @@
 const appProject = require('./app/jest.config');
 
 /** Dependencies that ship as ES modules only, which Jest must compile. */
-const ES_MODULE_PACKAGES = ['@peculiar', 'cookie', 'jose'];
+const ES_MODULE_PACKAGES = ['@peculiar', 'asn1js', 'cookie', 'jose'];
 
 const nodeProject = {
   testEnvironment: 'node',

@@ -6,7 +6,7 @@ export type {
   AnalysisContext,
   AnalysisOptions,
 } from './inference/analysisContext';
-export type * from './inference/inferenceRuntime';
+export * from './inference/inferenceRuntime';
 export { clamp } from './math/statistics';
 export {
   compareFeatures,
@@ -32,3 +32,4 @@ export * from './signal/trackError';
 export * from './summary/format';
 export { DISCLAIMER } from './summary/writeSummary';
 export * from './summary/formatReport';
+export { listSummaryPassages } from './summary/passageSentences';

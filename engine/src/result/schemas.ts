@@ -7,7 +7,7 @@ const percentageSchema = z.int().min(0).max(100);
 /** `chord` is a root with an optional `m`, such as `F#m` or `Bb`; `N` is no chord. */
 const chordSegmentSchema = z.object({ startMs: z.int(), chord: z.string() });
 
-/** One bar per drum, as 16 steps that are true where the drum is struck. */
+/** One bar per drum, at four steps per beat. A step is true where the drum is struck. */
 const drumPatternSchema = z.object({
   kick: z.array(z.boolean()),
   snare: z.array(z.boolean()),

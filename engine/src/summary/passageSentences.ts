@@ -23,15 +23,20 @@ export function describePassages(
   if (sameRecordingSentence) {
     return [sameRecordingSentence];
   }
+  return listSummaryPassages(passages).map(describePassage);
+}
+
+/** Returns the closest passage of each kind, in the order in which the summary describes them. */
+export function listSummaryPassages(passages: readonly Passage[]): Passage[] {
   const kinds: readonly PassageKind[] = [
     'shared_audio',
     'melody',
     'harmony',
     'rhythm',
   ];
-  return kinds
-    .flatMap(kind => passages.find(passage => passage.kind === kind) ?? [])
-    .map(describePassage);
+  return kinds.flatMap(
+    kind => passages.find(passage => passage.kind === kind) ?? [],
+  );
 }
 
 function describeSameRecording(
