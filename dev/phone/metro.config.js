@@ -1,4 +1,10 @@
+const path = require('node:path');
+
 const appConfig = require('@akin/app/metro.config');
 
-// A debug build requests the index.js of Metro's project root.
-module.exports = { ...appConfig, projectRoot: __dirname };
+module.exports = {
+  ...appConfig,
+  // A debug build requests the index.js of Metro's project root.
+  projectRoot: __dirname,
+  watchFolders: [...appConfig.watchFolders, path.resolve(__dirname, '..')],
+};

@@ -1,3 +1,4 @@
+import { copyFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import {
   AudioSourceAndroidType,
@@ -8,7 +9,7 @@ import type { AudioRecorder } from '../services/capabilities/audioRecorder';
 import { deleteIfExists } from './fileOperations';
 import { toFileUri } from './fileUri';
 import { nitroSound } from './nitroSound';
-import { createTemporaryPath } from './temporaryFiles';
+import { createTemporaryPath, writeTemporaryFile } from './temporaryFiles';
 
 /** Mono AAC in an MPEG-4 container, without gain control or noise suppression. */
 const AUDIO_SETTINGS: AudioSet = {
@@ -49,6 +50,12 @@ export const audioRecorder: AudioRecorder = {
     // The result of stopRecorder can be a status message instead of a URI.
     await nitroSound.stopRecorder();
     return toFileUri(takePath);
+  },
+
+  async copyTake() {
+    return toFileUri(
+      await writeTemporaryFile('m4a', path => copyFile(takePath, path)),
+    );
   },
 
   deleteTake: () => deleteIfExists(takePath),

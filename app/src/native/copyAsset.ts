@@ -6,9 +6,8 @@ import {
 import { Image } from 'react-native';
 
 import type { BundledAsset } from './bundledAssets';
-import { detectStorageFull } from './fileOperations';
 import { toFilePath } from './fileUri';
-import { createTemporaryPath } from './temporaryFiles';
+import { writeTemporaryFile } from './temporaryFiles';
 
 async function downloadFromMetro(url: string, path: string): Promise<void> {
   const download = downloadFile({ fromUrl: url, toFile: path });
@@ -21,8 +20,7 @@ async function downloadFromMetro(url: string, path: string): Promise<void> {
 /** Copies an asset to a temporary file, and returns the absolute path of the copy. */
 export function copyAsset({ id, extension }: BundledAsset): Promise<string> {
   const { uri } = Image.resolveAssetSource(id);
-  const path = createTemporaryPath(extension);
-  return detectStorageFull(async () => {
+  return writeTemporaryFile(extension, async path => {
     if (/^https?:/.test(uri)) {
       // A debug build.
       await downloadFromMetro(uri, path);
@@ -33,6 +31,5 @@ export function copyAsset({ id, extension }: BundledAsset): Promise<string> {
       // An Android release build, where `uri` is the name of a raw resource.
       await copyFileRes(`${uri}.${extension}`, path);
     }
-    return path;
   });
 }

@@ -4,7 +4,7 @@ import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { FileStore } from '../services/capabilities/fileStore';
 import { deleteIfExists, detectStorageFull } from './fileOperations';
 import { toFilePath, toFileUri } from './fileUri';
-import { createTemporaryPath, deleteTemporaryFiles } from './temporaryFiles';
+import { deleteTemporaryFiles, writeTemporaryFile } from './temporaryFiles';
 
 const DATA_DIRECTORY = `${fileSystem.DocumentDirectoryPath}/data`;
 
@@ -18,22 +18,21 @@ async function moveIntoStore(
 ): Promise<void> {
   const absolutePath = resolvePath(path);
   const directory = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
-  await fileSystem.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
-  // On iOS, moveFile rejects if the destination exists.
-  await deleteIfExists(absolutePath);
-  await fileSystem.moveFile(absoluteSourcePath, absolutePath);
+  await detectStorageFull(async () => {
+    await fileSystem.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
+    // On iOS, moveFile rejects if the destination exists.
+    await deleteIfExists(absolutePath);
+    await fileSystem.moveFile(absoluteSourcePath, absolutePath);
+  });
 }
 
 export const fileStore: FileStore = {
   getUri: path => toFileUri(resolvePath(path)),
 
-  importFile: (sourceUri, path) =>
-    detectStorageFull(() => moveIntoStore(toFilePath(sourceUri), path)),
+  importFile: (sourceUri, path) => moveIntoStore(toFilePath(sourceUri), path),
 
   moveFile: (sourcePath, destinationPath) =>
-    detectStorageFull(() =>
-      moveIntoStore(resolvePath(sourcePath), destinationPath),
-    ),
+    moveIntoStore(resolvePath(sourcePath), destinationPath),
 
   async readFile(path, maxByteCount = Infinity) {
     const absolutePath = resolvePath(path);
@@ -48,20 +47,10 @@ export const fileStore: FileStore = {
 
   async writeFile(path, bytes) {
     // An interrupted write must not leave a truncated file at `path`.
-    const temporaryPath = createTemporaryPath('tmp');
-    try {
-      await detectStorageFull(async () => {
-        await fileSystem.writeFile(
-          temporaryPath,
-          fromByteArray(bytes),
-          'base64',
-        );
-        await moveIntoStore(temporaryPath, path);
-      });
-    } catch (error) {
-      await deleteIfExists(temporaryPath);
-      throw error;
-    }
+    const sourcePath = await writeTemporaryFile('tmp', temporaryPath =>
+      fileSystem.writeFile(temporaryPath, fromByteArray(bytes), 'base64'),
+    );
+    await moveIntoStore(sourcePath, path);
   },
 
   hasFile: path => fileSystem.exists(resolvePath(path)),

@@ -1,21 +1,15 @@
-import type {
-  InferenceRuntime,
-  Tensor as EngineTensor,
-  TensorMap,
+import {
+  createInferenceRuntime,
+  SESSION_OPTIONS,
+  type Tensor as EngineTensor,
+  type ModelRunner,
+  type TensorMap,
 } from '@akin/engine';
 import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import { getModelAsset } from './bundledAssets';
 import { copyAsset } from './copyAsset';
 import { deleteIfExists } from './fileOperations';
-
-const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: 1,
-  // With an arena, every session would keep its peak memory until the app exits.
-  enableCpuMemArena: false,
-};
-
-const sessions = new Map<string, Promise<InferenceSession>>();
 
 async function createSession(modelName: string): Promise<InferenceSession> {
   // The binding ignores the options of a model that is loaded from bytes.
@@ -27,29 +21,20 @@ async function createSession(modelName: string): Promise<InferenceSession> {
   }
 }
 
-/** Loads each model once. A failed load is retried by the next call. */
-function getSession(modelName: string): Promise<InferenceSession> {
-  let session = sessions.get(modelName);
-  if (!session) {
-    session = createSession(modelName);
-    sessions.set(modelName, session);
-    session.catch(() => sessions.delete(modelName));
-  }
-  return session;
-}
-
 function toNativeTensor({ data, dims }: EngineTensor): Tensor {
   // The binding ignores byteOffset, and reads from the start of the buffer.
   return new Tensor(data.byteOffset === 0 ? data : data.slice(), dims);
 }
 
-export const inferenceRuntime: InferenceRuntime = {
-  async runModel(modelName, inputs) {
-    const session = await getSession(modelName);
+async function loadModel(modelName: string): Promise<ModelRunner> {
+  const session = await createSession(modelName);
+  return async inputs => {
     const feeds: Record<string, Tensor> = {};
     for (const [name, tensor] of Object.entries(inputs)) {
       feeds[name] = toNativeTensor(tensor);
     }
     return (await session.run(feeds)) as TensorMap;
-  },
-};
+  };
+}
+
+export const inferenceRuntime = createInferenceRuntime(loadModel);

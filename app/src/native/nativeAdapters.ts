@@ -1,3 +1,6 @@
+// Must be first. Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+
 import type { Capabilities } from '../services/capabilities';
 import { appVersion } from './appVersion';
 import { audioDecoder } from './audioDecoder';

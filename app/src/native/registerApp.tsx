@@ -1,6 +1,3 @@
-// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
-import 'react-native-get-random-values';
-
 import { useMemo, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 

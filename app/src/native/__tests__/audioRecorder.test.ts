@@ -56,6 +56,14 @@ it('returns the URI of the take when the library returns a status message', asyn
   expect(toFilePath(await audioRecorder.stop())).toBe(takePath);
 });
 
+it('copies the take to another file', async () => {
+  disk.files.set(takePath, Buffer.from('take'));
+
+  const copyPath = toFilePath(await audioRecorder.copyTake());
+
+  expect([...disk.files.keys()]).toEqual([takePath, copyPath]);
+});
+
 it('deletes the file of the take', async () => {
   disk.files.set(takePath, Buffer.from('take'));
 

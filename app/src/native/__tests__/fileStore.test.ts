@@ -1,5 +1,8 @@
+import { describeFileStoreContract } from '@akin/test/contracts/fileStoreContract';
+
 import { StorageFullError } from '../../services/capabilities/storageFullError';
 import { fileStore } from '../fileStore';
+import { toFileUri } from '../fileUri';
 import { createTemporaryPath } from '../temporaryFiles';
 import { disk, resetDisk } from './fakeFileSystem';
 
@@ -13,26 +16,19 @@ jest.mock('react-native-quick-base64', () => ({
 
 const BYTES = Uint8Array.of(0, 127, 128, 255);
 
+function createTemporaryFile(bytes) {
+  const path = createTemporaryPath('tmp');
+  disk.files.set(path, Buffer.from(bytes));
+  return toFileUri(path);
+}
+
 beforeEach(resetDisk);
 
-it('reads back the bytes written to a new directory', async () => {
-  await fileStore.writeFile('features/1.cbor', BYTES);
-
-  expect(await fileStore.readFile('features/1.cbor')).toEqual(BYTES);
-});
-
-it('replaces an existing file', async () => {
-  await fileStore.writeFile('features/1.cbor', Uint8Array.of(1));
-  await fileStore.writeFile('features/1.cbor', BYTES);
-
-  expect(await fileStore.readFile('features/1.cbor')).toEqual(BYTES);
-});
-
-it('reads at most maxByteCount bytes', async () => {
-  await fileStore.writeFile('audio/1', BYTES);
-
-  expect(await fileStore.readFile('audio/1', 2)).toEqual(BYTES.slice(0, 2));
-});
+describeFileStoreContract(
+  'react-native-fs',
+  () => fileStore,
+  createTemporaryFile,
+);
 
 it('reads the start of an empty file', async () => {
   await fileStore.writeFile('audio/1', new Uint8Array(0));
@@ -65,41 +61,9 @@ it('moves an imported file from its percent-encoded URI', async () => {
   expect([...disk.files.keys()]).toEqual(['/App Data/Documents/data/audio/1']);
 });
 
-it('renames a file', async () => {
-  await fileStore.writeFile('audio/1', BYTES);
-
-  await fileStore.moveFile('audio/1', 'audio/1.mp3');
-
-  expect(await fileStore.listFiles('audio')).toEqual(['1.mp3']);
-});
-
-it('lists no files in a missing directory', async () => {
-  expect(await fileStore.listFiles('audio')).toEqual([]);
-});
-
-it('computes the SHA-256 digest of a file', async () => {
-  await fileStore.writeFile('audio/1', Buffer.from('abc'));
-
-  expect(await fileStore.computeSha256('audio/1')).toBe(
-    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
-  );
-});
-
-it('deletes a file', async () => {
-  await fileStore.writeFile('audio/1', BYTES);
-
-  await fileStore.deleteFile('audio/1');
-
-  expect(await fileStore.hasFile('audio/1')).toBe(false);
-});
-
-it('ignores the deletion of a missing file', async () => {
-  await expect(fileStore.deleteFile('audio/1')).resolves.toBeUndefined();
-});
-
 it('deletes stored and temporary files, but not the caches of the system', async () => {
   await fileStore.writeFile('audio/1', BYTES);
-  disk.files.set(createTemporaryPath('m4a'), Buffer.from(BYTES));
+  createTemporaryFile(BYTES);
   disk.files.set('/App Data/Caches/Cache.db', Buffer.from(BYTES));
 
   await fileStore.deleteAllFiles();

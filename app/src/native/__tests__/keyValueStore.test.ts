@@ -1,3 +1,5 @@
+import { describeKeyValueStoreContract } from '@akin/test/contracts/keyValueStoreContract';
+
 import { StorageFullError } from '../../services/capabilities/storageFullError';
 import { keyValueStore } from '../keyValueStore';
 import { disk as mockDisk, resetDisk } from './fakeFileSystem';
@@ -40,14 +42,7 @@ beforeEach(() => {
   mockRows.clear();
 });
 
-it('reads a stored value, and null for a missing key', async () => {
-  await keyValueStore.setItem('stored', 'value');
-
-  expect(await keyValueStore.getMany(['stored', 'missing'])).toEqual({
-    stored: 'value',
-    missing: null,
-  });
-});
+describeKeyValueStoreContract('AsyncStorage', () => keyValueStore);
 
 it('reads more keys than SQLite accepts in one statement', async () => {
   MANY_KEYS.forEach(key => mockRows.set(key, key));
