@@ -24,7 +24,7 @@ def export_model(
     """Write `engine/models/<model_name>.onnx` and `training/fixtures/<model_name>.json`.
 
     `input_shapes` names the arguments of `model.forward` in order.
-    `input_type` is float32 or int8.
+    `input_type` is float32, int8 or uint8.
     """
     model.eval()
     inputs = tuple(_create_fixture_input(shape, input_type) for shape in input_shapes.values())
@@ -54,6 +54,8 @@ def _create_fixture_input(shape: Sequence[int], input_type: torch.dtype) -> torc
     residues = torch.arange(math.prod(shape)).reshape(*shape).square() % _INPUT_MODULUS
     if input_type == torch.int8:
         return (residues % 128 - 96).to(input_type)
+    if input_type == torch.uint8:
+        return (residues % 128).to(input_type)
     return residues / _INPUT_MODULUS
 
 

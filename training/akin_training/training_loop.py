@@ -3,7 +3,7 @@
 import logging
 import statistics
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 
 import numpy as np
 import torch
@@ -31,20 +31,31 @@ def train_model(
     learning_rate: float,
     weight_decay: float = 0.01,
 ) -> None:
-    """Minimise the loss with AdamW on a one-cycle schedule, and leave `model` in eval mode."""
+    """Minimise the loss with AdamW on a one-cycle schedule."""
     optimiser = torch.optim.AdamW(model.parameters(), weight_decay=weight_decay, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimiser, learning_rate, total_steps=step_count, pct_start=0.1
     )
+    run_schedules(model, compute_batch_loss, step_count, [schedule])
+
+
+def run_schedules(
+    model: torch.nn.Module,
+    compute_batch_loss: Callable[[], torch.Tensor],
+    step_count: int,
+    schedules: Sequence[torch.optim.lr_scheduler.LRScheduler],
+) -> None:
+    """Minimise the loss with the optimiser of each schedule, and leave `model` in eval mode."""
     losses = []
     model.train()
     for step in range(1, step_count + 1):
         loss = compute_batch_loss()
-        optimiser.zero_grad()
+        model.zero_grad()
         torch.autograd.backward(loss)
         torch.nn.utils.clip_grad_norm_(model.parameters(), _MAX_GRADIENT_NORM)
-        optimiser.step()
-        schedule.step()
+        for schedule in schedules:
+            schedule.optimizer.step()
+            schedule.step()
         losses.append(loss.item())
         if step % _LOG_INTERVAL_STEPS == 0:
             mean_loss = statistics.fmean(losses[-_LOG_INTERVAL_STEPS:])

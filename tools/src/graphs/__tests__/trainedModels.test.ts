@@ -5,7 +5,7 @@ import { createNodeInferenceRuntime } from '@akin/engine-node';
 
 /** Written by training/akin_training/export.py. */
 interface Fixture {
-  inputType: 'float32' | 'int8';
+  inputType: 'float32' | 'int8' | 'uint8';
   inputDims: Record<string, number[]>;
   outputs: Record<
     string,
@@ -28,10 +28,11 @@ function createFixtureInput(dims: number[], inputType: Fixture['inputType']) {
     { length: dims.reduce((product, size) => product * size, 1) },
     (_, index) => index ** 2 % INPUT_MODULUS,
   );
-  const data =
-    inputType === 'int8'
-      ? Int8Array.from(residues, residue => (residue % 128) - 96)
-      : Float32Array.from(residues, residue => residue / INPUT_MODULUS);
+  const data = {
+    float32: Float32Array.from(residues, residue => residue / INPUT_MODULUS),
+    int8: Int8Array.from(residues, residue => (residue % 128) - 96),
+    uint8: Uint8Array.from(residues, residue => residue % 128),
+  }[inputType];
   return { data, dims };
 }
 
