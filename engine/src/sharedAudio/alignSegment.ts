@@ -26,6 +26,7 @@ export interface Alignment extends Transform {
 export interface FrameComparison {
   readonly frameA: number;
   readonly frameB: number;
+  readonly pitchShiftSemitones: number;
   /** Inner product of the two frames, from -1 to 1. */
   readonly similarity: number;
   /** Mean squared norm of the two frames: 1 if both are active, 0 if both are silent or steady. */
@@ -91,6 +92,7 @@ export async function compareSegment(
     return {
       frameA: alignment.centreFrameA + offset,
       frameB: alignment.centreFrameB + offset / alignment.speedRatio,
+      pitchShiftSemitones: alignment.pitchShiftSemitones,
       similarity,
       activity: outputs.activities.data[index],
       timingError: outputs.timingErrors.data[index],

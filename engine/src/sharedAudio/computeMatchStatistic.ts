@@ -11,9 +11,9 @@ const NOTE_FRAME_COUNT = 9;
 
 /** Penalty by timing deviation. Other sounds mixed over a sample cause a deviation of about 0.04. */
 const TIMING_PENALTY_CURVE: Curve = [
-  [0.05, 0],
-  [0.1, 0.15],
-  [0.25, 1],
+  [0.055, 0],
+  [0.11, 0.15],
+  [0.2, 1],
 ];
 /** Similarity that two performances of the same notes can reach, by density. Pure tones have little else to differ in. */
 const PERFORMANCE_SIMILARITY_CURVE: Curve = [
@@ -29,6 +29,10 @@ export async function computeMatchStatistic(
   frames: readonly FrameComparison[],
   context: AnalysisContext,
 ): Promise<number> {
+  const timingPenalty = evaluateCurve(
+    TIMING_PENALTY_CURVE,
+    computeTimingDeviation(frames),
+  );
   const lastStartIndex = Math.max(0, frames.length - WINDOW_FRAME_COUNT);
   let statistic = 0;
   for (
@@ -37,13 +41,19 @@ export async function computeMatchStatistic(
     startIndex += SEGMENT_FRAME_COUNT
   ) {
     const window = frames.slice(startIndex, startIndex + WINDOW_FRAME_COUNT);
-    statistic = Math.max(statistic, computeWindowStatistic(window));
+    statistic = Math.max(
+      statistic,
+      computeWindowStatistic(window, timingPenalty),
+    );
     await context.yieldIfNeeded();
   }
   return statistic;
 }
 
-function computeWindowStatistic(frames: readonly FrameComparison[]): number {
+function computeWindowStatistic(
+  frames: readonly FrameComparison[],
+  timingPenalty: number,
+): number {
   let similaritySum = 0;
   let densitySum = 0;
   let activeFrameCount = Number.EPSILON;
@@ -58,12 +68,9 @@ function computeWindowStatistic(frames: readonly FrameComparison[]): number {
   );
   const similarity =
     (similaritySum / activeFrameCount - baseline) / (1 - baseline);
-  const penalty = evaluateCurve(
-    TIMING_PENALTY_CURVE,
-    computeTimingDeviation(frames),
-  );
   return (
-    (similarity - penalty) * Math.sqrt(activeFrameCount / WINDOW_FRAME_COUNT)
+    (similarity - timingPenalty) *
+    Math.sqrt(activeFrameCount / WINDOW_FRAME_COUNT)
   );
 }
 

@@ -2,6 +2,7 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
+import { clamp } from '../math/statistics';
 import type {
   DimensionMatch,
   PassageCandidate,
@@ -13,6 +14,8 @@ import {
   type ScoredAlignment,
 } from './alignSegment';
 import { computeMatchStatistic } from './computeMatchStatistic';
+import { estimateCopyAlignment } from './estimateCopyAlignment';
+import { SEGMENT_FRAME_COUNT } from './parameters';
 import { searchSegments } from './searchSegments';
 import {
   FRAME_DURATION_MS,
@@ -21,9 +24,10 @@ import {
 } from './spectrogram';
 import { traceMatch } from './traceMatch';
 
-/** A match must last 2 s; the rest allows for the error of its measured bounds. */
-const MIN_MATCH_DURATION_MS = 1800;
-const MAX_REFINED_COUNT = 96;
+const MIN_MATCH_DURATION_MS = 2000;
+/** A match of the minimum duration can measure this much shorter. */
+const DURATION_TOLERANCE_MS = 200;
+const MAX_REFINED_COUNT = 64;
 const MAX_CANDIDATE_COUNT = 12;
 /** A seed with a lower score is traced only if it is the best so far, to measure the chance level. */
 const MIN_SEED_SCORE = 0.11;
@@ -39,10 +43,13 @@ export async function matchSharedAudio(
     return null;
   }
   const pair = { a: a.spectrogram, b: b.spectrogram };
-  const alignments = await searchSegments(
-    pair,
-    scopeProgress(context, 0, SEARCH_PROGRESS_SHARE),
-  );
+  const alignments = [
+    await estimateCopyAlignment(a, b, context),
+    ...(await searchSegments(
+      pair,
+      scopeProgress(context, 0, SEARCH_PROGRESS_SHARE),
+    )),
+  ];
   const candidates = await verifyAlignments(pair, alignments, context);
   context.reportProgress(1);
   return {
@@ -90,27 +97,55 @@ async function traceCandidate(
   context: AnalysisContext,
 ): Promise<PassageCandidate | null> {
   const frames = await traceMatch(pair, seed, context);
-  const longerDurationMs =
-    (frames.length * FRAME_DURATION_MS) / Math.min(1, seed.speedRatio);
-  if (longerDurationMs < MIN_MATCH_DURATION_MS) {
+  if (frames.length === 0) {
     return null;
   }
   const first = frames[0];
   const last = frames[frames.length - 1];
+  const longerDurationMs =
+    Math.max(last.frameA - first.frameA, last.frameB - first.frameB) *
+    FRAME_DURATION_MS;
+  if (longerDurationMs < MIN_MATCH_DURATION_MS - DURATION_TOLERANCE_MS) {
+    return null;
+  }
+  const [aStartMs, aEndMs] = getBoundsMs(first.frameA, last.frameA);
+  const [bStartMs, bEndMs] = getBoundsMs(first.frameB, last.frameB);
   return {
-    aStartMs: first.frameA * FRAME_DURATION_MS,
-    aEndMs: last.frameA * FRAME_DURATION_MS,
-    bStartMs: first.frameB * FRAME_DURATION_MS,
-    bEndMs: last.frameB * FRAME_DURATION_MS,
-    pitchShiftSemitones: seed.pitchShiftSemitones,
+    aStartMs,
+    aEndMs,
+    bStartMs,
+    bEndMs,
+    pitchShiftSemitones:
+      frames[Math.floor(frames.length / 2)].pitchShiftSemitones,
     speedRatio: (last.frameA - first.frameA) / (last.frameB - first.frameB),
     statistic: await computeMatchStatistic(frames, context),
   };
 }
 
-function containsAlignment(span: PassageSpan, alignment: Alignment): boolean {
-  const timeMsA = alignment.centreFrameA * FRAME_DURATION_MS;
-  const timeMsB = alignment.centreFrameB * FRAME_DURATION_MS;
+/** Converts frames to times, widened about their centre to `MIN_MATCH_DURATION_MS`. */
+function getBoundsMs(firstFrame: number, lastFrame: number): [number, number] {
+  const centreMs = ((firstFrame + lastFrame) / 2) * FRAME_DURATION_MS;
+  const durationMs = Math.max(
+    MIN_MATCH_DURATION_MS,
+    (lastFrame - firstFrame) * FRAME_DURATION_MS,
+  );
+  const startMs = Math.max(0, centreMs - durationMs / 2);
+  return [startMs, startMs + durationMs];
+}
+
+/** Tests the point of the aligned segment that is nearest to the middle of `span`. */
+function containsAlignment(
+  span: PassageSpan,
+  { centreFrameA, centreFrameB, speedRatio }: Alignment,
+): boolean {
+  const middleFrameA = (span.aStartMs + span.aEndMs) / 2 / FRAME_DURATION_MS;
+  const offset = clamp(
+    middleFrameA - centreFrameA,
+    -SEGMENT_FRAME_COUNT / 2,
+    SEGMENT_FRAME_COUNT / 2,
+  );
+  const timeMsA = (centreFrameA + offset) * FRAME_DURATION_MS;
+  const timeMsB = (centreFrameB + offset / speedRatio) * FRAME_DURATION_MS;
   return (
     span.aStartMs <= timeMsA &&
     timeMsA <= span.aEndMs &&

@@ -2,6 +2,7 @@ import type { Tensor } from '../inference/inferenceRuntime';
 import { copyPadded } from '../signal/channelChunk';
 import type { Framing } from '../signal/framing';
 import { HALF_SAMPLE_RATE_HZ } from '../signal/signal';
+import type { PeakFeatures } from './peaks';
 
 /** A 93 ms window and a 23 ms hop at `HALF_SAMPLE_RATE_HZ`. */
 export const FRAMING: Framing = {
@@ -19,10 +20,7 @@ export const BIN_COUNT = 180;
 /** Stored value of a cell that holds the whole norm of its frame. */
 export const QUANTISATION_SCALE = 200;
 
-export const PEAK_BLOCK_FRAME_COUNT = 16;
-export const PEAKS_PER_BLOCK = 8;
-
-export interface SharedAudioFeatures {
+export interface SharedAudioFeatures extends PeakFeatures {
   /**
    * `[frame, BIN_COUNT]`. Magnitudes with their local mean and scale removed,
    * which leaves the detail that is particular to one recording. A frame has
@@ -31,10 +29,6 @@ export interface SharedAudioFeatures {
   readonly spectrogram: Int8Array;
   /** Total duration of the frames that are neither silent nor steady. */
   readonly activeMs: number;
-  /** `[block, PEAKS_PER_BLOCK]`. The strongest onsets of partials, as `bin * PEAK_BLOCK_FRAME_COUNT + frame` within the block. */
-  readonly peakCells: Int16Array;
-  /** `[block, PEAKS_PER_BLOCK]`. Logarithmic, in descending order; 0 marks an unused slot. */
-  readonly peakStrengths: Uint8Array;
 }
 
 /** The spectrograms of the two tracks. */

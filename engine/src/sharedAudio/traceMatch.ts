@@ -18,12 +18,32 @@ const MAX_SIMILARITY_THRESHOLD = 0.14;
 const MIN_TRACKING_SCORE = 0.15;
 /** Differing frames that a segment may have on balance. Without them, faint noise in a shared pause would end a match. */
 const MISMATCH_TOLERANCE_FRAME_COUNT = 20;
+/** A seed that covers only part of a short match gives a poor speed, so such a match is traced again from its centre. */
+const MAX_RETRACED_FRAME_COUNT = 3 * SEGMENT_FRAME_COUNT;
 
 /**
  * Follows a match from the segment `seed` in both directions, correcting drift.
  * Returns its frames from the first to the last that match.
  */
 export async function traceMatch(
+  pair: SpectrogramPair,
+  seed: ScoredAlignment,
+  context: AnalysisContext,
+): Promise<FrameComparison[]> {
+  const frames = await traceFromSeed(pair, seed, context);
+  if (frames.length === 0 || frames.length > MAX_RETRACED_FRAME_COUNT) {
+    return frames;
+  }
+  const { frameA, frameB } = frames[Math.floor(frames.length / 2)];
+  const centredSeed = await refineAlignment(
+    pair,
+    { ...seed, centreFrameA: frameA, centreFrameB: frameB },
+    context,
+  );
+  return traceFromSeed(pair, centredSeed, context);
+}
+
+async function traceFromSeed(
   pair: SpectrogramPair,
   seed: ScoredAlignment,
   context: AnalysisContext,

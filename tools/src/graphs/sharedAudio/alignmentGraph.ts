@@ -186,10 +186,8 @@ function addFrameOutputs(
     ]);
   });
   const segments = [segmentA, segmentB];
-  graph.addOutput(
-    'similarities',
-    addInnerProduct(graph, segmentA, segmentB, BIN_AXIS),
-  );
+  const similarities = addInnerProduct(graph, segmentA, segmentB, BIN_AXIS);
+  graph.addOutput('similarities', similarities);
 
   const powers = segments.map(segment =>
     addInnerProduct(graph, segment, segment, BIN_AXIS),
@@ -201,7 +199,10 @@ function addFrameOutputs(
     graph.addNode('Sub', [nextA, previousA]),
     DIRECTION_NORMALISATION,
   );
-  const residual = graph.addNode('Sub', [segmentB, segmentA]);
+  const residual = graph.addNode('Sub', [
+    segmentB,
+    graph.addNode('Mul', [segmentA, similarities]),
+  ]);
   graph.addOutput(
     'timingErrors',
     addInnerProduct(graph, derivativeA, residual, BIN_AXIS),

@@ -46,3 +46,20 @@ export function addNormalisation(
     graph.addNode('Max', [norms, minNorm]),
   ]);
 }
+
+/** The odd sizes of a neighbourhood. */
+export type Kernel = readonly [binCount: number, frameCount: number];
+
+/** Pools `values` (`[1, 1, bin, frame]`) over the neighbourhood centred on each cell. */
+export function addPooling(
+  graph: GraphBuilder,
+  opType: 'AveragePool' | 'MaxPool',
+  values: Value,
+  kernel: Kernel,
+): Value {
+  const radii = kernel.map(size => (size - 1) / 2);
+  return graph.addNode(opType, [values], {
+    kernel_shape: kernel,
+    pads: [...radii, ...radii],
+  });
+}

@@ -56,8 +56,8 @@ export function buildSearchGraph(
     addSegmentSpectra(graph, segments, speedRatio),
   );
   const inverseBasis = graph.addConstant(
-    [HOP_STEP_COUNT, 2 * MODULATION_COUNT],
-    (step, row) => getFourierWeight(row, MARGIN_STEP_COUNT + step),
+    [2 * MODULATION_COUNT, HOP_STEP_COUNT],
+    (row, step) => getFourierWeight(row, MARGIN_STEP_COUNT + step),
   );
 
   const matches = transforms.map(({ pitchShiftSemitones, speedRatio }) => {
@@ -72,7 +72,7 @@ export function buildSearchGraph(
     ]);
     return addBestMatches(
       graph,
-      graph.addNode('MatMul', [inverseBasis, crossSpectra]),
+      graph.addNode('Gemm', [crossSpectra, inverseBasis], { transA: 1 }),
     );
   });
   for (const name of ['scores', 'cells', 'frameOffsets'] as const) {
@@ -204,13 +204,13 @@ function addBlockSpectra(graph: GraphBuilder): Value {
   return graph.addNode('Concat', rows, { axis: 1 });
 }
 
-/** Selects the cells of `correlations` (`[step, cell]`) with the highest peaks. */
+/** Selects the cells of `correlations` (`[cell, step]`) with the highest peaks. */
 function addBestMatches(
   graph: GraphBuilder,
   correlations: Value,
 ): Record<'scores' | 'cells' | 'frameOffsets', Value> {
   const peaks = graph.addNode('ReduceMax', [correlations], {
-    axes: [0],
+    axes: [1],
     keepdims: 0,
   });
   const [scores, cells] = graph.addMultiOutputNode(
@@ -221,8 +221,8 @@ function addBestMatches(
   );
   const peakSteps = graph.addNode(
     'ArgMax',
-    [graph.addNode('Gather', [correlations, cells], { axis: 1 })],
-    { axis: 0, keepdims: 0 },
+    [graph.addNode('Gather', [correlations, cells])],
+    { axis: 1, keepdims: 0 },
   );
   return {
     scores,
