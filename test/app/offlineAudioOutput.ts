@@ -63,12 +63,19 @@ export function createOfflineAudioOutput() {
     },
     listPlayingSources: () =>
       startedSources.filter(source => !source.isStopped),
-    /** Makes later commands schedule their events as if `timeSeconds` had passed. */
+    /** Moves the clock without rendering. */
     setCurrentTime(timeSeconds: number) {
       Object.defineProperty(context, 'currentTime', {
         value: timeSeconds,
         configurable: true,
       });
+    },
+    /** Makes `renderAudio` pause at `timeSeconds` to run `action`. */
+    scheduleAction(timeSeconds: number, action: () => unknown) {
+      void context
+        .suspend(timeSeconds)
+        .then(action)
+        .then(() => context.resume());
     },
     /** Returns the first `RENDER_SECONDS` of the session. It can be called once. */
     renderAudio: async () =>

@@ -57,6 +57,24 @@ const RHYTHM_PASSAGE: Passage = {
   },
 };
 
+/** Delays the sound by an hour, so that the player stays in its playing state at one position. */
+export function holdPlayback({ page }: ScenarioContext): Promise<void> {
+  return page.evaluate(() => {
+    const { audioOutput } = window.akin.capabilities;
+    const { openSession } = audioOutput;
+    audioOutput.openSession = async () => {
+      const session = await openSession();
+      return {
+        ...session,
+        createPitchShiftSource: async (buffer, options) => ({
+          ...(await session.createPitchShiftSource(buffer, options)),
+          latencySeconds: 3600,
+        }),
+      };
+    };
+  });
+}
+
 /** Waits for the audio, then seeks a little way in. */
 async function seekIntoPassage({ page }: ScenarioContext): Promise<void> {
   const waveforms = page.getByRole('slider', { name: 'Position' });
@@ -70,6 +88,7 @@ export const passageScenarios: Scenario[] = [
     name: 'passage-melody',
     async run(context) {
       const { page, pressButton, captureState } = context;
+      await holdPlayback(context);
       await openResults(context);
       await page
         .getByRole('button', { name: /^Play passage \d+: Melody/ })
@@ -85,7 +104,7 @@ export const passageScenarios: Scenario[] = [
       await captureState('overlay');
       await page.getByRole('switch', { name: 'Loop' }).click();
       await captureState('looping');
-      await pressButton(/^(Pause|Play) passage$/);
+      await pressButton('Pause passage');
       await seekIntoPassage(context);
       await captureState('paused');
     },

@@ -6,6 +6,7 @@ import {
 
 import type { Scenario, ScenarioContext } from '../scenario';
 import { openResults } from './openResults';
+import { holdPlayback } from './passagePlayer';
 import { chooseFile, readExampleFile } from './steps';
 
 /** A dimension without a value is not measured. */
@@ -166,6 +167,7 @@ export const resultsScenarios: Scenario[] = [
       await context.pressButton('Compare');
       await context.waitForText('What is alike');
       await context.captureState('score');
+      await holdPlayback(context);
       await context.pressButton(/^Play passage 1:/);
       await context.page
         .getByText('Preparing audio')

@@ -7,6 +7,8 @@ export interface Section {
   readonly melody: string;
   /** One triad per `CHORD_BEATS`. They set the length of the section. */
   readonly chords: string;
+  /** Loudness of the whole band, from 0 to 1. */
+  readonly expression: number;
 }
 
 export interface Piece {
@@ -20,6 +22,7 @@ export interface Piece {
   readonly drums: Readonly<Record<keyof typeof DRUMS, string>>;
 }
 
+type ScheduledSection = Section & { readonly startBeat: number };
 type PitchedPart = 'lead' | 'arpeggio' | 'pad' | 'bass';
 
 interface ScoreNote {
@@ -32,10 +35,11 @@ interface ScoreNote {
 const CHORD_BEATS = 2;
 const DRUM_CHANNEL = 9;
 const PAN_CONTROLLER = 10;
+const EXPRESSION_CONTROLLER = 11;
 const DRUMS = {
-  kick: { pitch: 36, velocity: 0.7 },
-  snare: { pitch: 38, velocity: 0.55 },
-  hiHat: { pitch: 42, velocity: 0.5 },
+  kick: { pitch: 36, velocity: 0.8 },
+  snare: { pitch: 38, velocity: 0.7 },
+  hiHat: { pitch: 42, velocity: 0.66 },
 };
 
 /** Arranges `piece` for a small band, with seeded variation in timing and loudness. */
@@ -43,6 +47,7 @@ export function arrangePiece(piece: Piece): Midi {
   const midi = new Midi();
   const getRandom = seedrandom(piece.title);
   const beatSeconds = 60 / piece.bpm;
+  const sections = scheduleSections(piece.sections);
 
   function addTrack(
     notes: readonly ScoreNote[],
@@ -55,8 +60,15 @@ export function arrangePiece(piece: Piece): Midi {
       track.addNote({
         midi: note.pitch + transposeSemitones,
         time: note.startBeat * beatSeconds + 0.012 * getRandom(),
-        duration: 0.95 * note.beatCount * beatSeconds,
+        duration: 0.9 * note.beatCount * beatSeconds,
         velocity: note.velocity + 0.08 * getRandom(),
+      });
+    }
+    for (const { expression, startBeat } of sections) {
+      track.addCC({
+        number: EXPRESSION_CONTROLLER,
+        value: expression,
+        time: startBeat * beatSeconds,
       });
     }
     return track;
@@ -64,7 +76,7 @@ export function arrangePiece(piece: Piece): Midi {
 
   const chords = piece.sections.flatMap(section => splitTokens(section.chords));
   const parts: { name: PitchedPart; notes: ScoreNote[]; pan: number }[] = [
-    { name: 'lead', notes: writeLead(piece.sections), pan: 0.5 },
+    { name: 'lead', notes: sections.flatMap(writeLead), pan: 0.5 },
     { name: 'arpeggio', notes: chords.flatMap(writeArpeggio), pan: 0.3 },
     { name: 'pad', notes: chords.flatMap(writePad), pan: 0.7 },
     { name: 'bass', notes: chords.map(writeBassNote), pan: 0.5 },
@@ -83,27 +95,31 @@ export function arrangePiece(piece: Piece): Midi {
   return midi;
 }
 
-function writeLead(sections: readonly Section[]): ScoreNote[] {
-  const notes: ScoreNote[] = [];
-  let sectionStartBeat = 0;
-  for (const section of sections) {
-    let startBeat = sectionStartBeat;
-    for (const token of splitTokens(section.melody)) {
-      const [name, length = '1'] = token.split(':');
-      const pitch = Note.midi(name);
-      if (pitch !== null) {
-        notes.push({
+function scheduleSections(sections: readonly Section[]): ScheduledSection[] {
+  let endBeat = 0;
+  return sections.map(section => {
+    const startBeat = endBeat;
+    endBeat += splitTokens(section.chords).length * CHORD_BEATS;
+    return { ...section, startBeat };
+  });
+}
+
+function writeLead(section: ScheduledSection): ScoreNote[] {
+  let endBeat = section.startBeat;
+  return splitTokens(section.melody).flatMap(token => {
+    const [name, length = '1'] = token.split(':');
+    const pitch = Note.midi(name);
+    const startBeat = endBeat;
+    endBeat += Number(length);
+    return pitch === null
+      ? []
+      : {
           pitch,
           startBeat,
           beatCount: Number(length),
-          velocity: 0.72,
-        });
-      }
-      startBeat += Number(length);
-    }
-    sectionStartBeat += splitTokens(section.chords).length * CHORD_BEATS;
-  }
-  return notes;
+          velocity: startBeat % 2 === 0 ? 0.9 : 0.78,
+        };
+  });
 }
 
 function writeArpeggio(chord: string, chordIndex: number): ScoreNote[] {
@@ -131,8 +147,8 @@ function writeBassNote(chord: string, chordIndex: number): ScoreNote {
   return {
     pitch: voiceChord(chord, 36)[0],
     startBeat: chordIndex * CHORD_BEATS,
-    beatCount: CHORD_BEATS,
-    velocity: 0.55,
+    beatCount: 0.8 * CHORD_BEATS,
+    velocity: 0.52,
   };
 }
 

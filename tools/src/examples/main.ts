@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { accessSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -10,12 +10,17 @@ import { arrangePiece, type Piece } from './arrangePiece';
 import { PIECES_BY_OUTPUT_PATH } from './pieces';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
+/** Raises the level, limits the peaks and trims the silence at the end. */
+const MASTERING_FILTERS =
+  'volume=15dB,alimiter=limit=0.85:level=false,silenceremove=stop_periods=1:stop_duration=0.5:stop_threshold=-55dB';
 
 function renderPiece(
   piece: Piece,
   soundfontPath: string,
   outputPath: string,
 ): void {
+  // FluidSynth only warns about a missing soundfont.
+  accessSync(soundfontPath);
   const directory = mkdtempSync(path.join(tmpdir(), 'akin-examples-'));
   const midiPath = path.join(directory, 'piece.mid');
   const wavPath = path.join(directory, 'piece.wav');
@@ -29,7 +34,7 @@ function renderPiece(
     ]);
     execFileSync('ffmpeg', [
       ...['-v', 'error', '-y', '-i', wavPath],
-      ...'-af loudnorm=I=-16:TP=-1.5 -ar 44100 -b:a 112k'.split(' '),
+      ...['-af', MASTERING_FILTERS, '-b:a', '112k'],
       ...['-metadata', `title=${piece.title}`, '-metadata', 'artist=Akin'],
       outputPath,
     ]);

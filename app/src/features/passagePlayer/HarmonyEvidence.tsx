@@ -16,7 +16,7 @@ import { Timeline } from './Timeline';
 /** Fits the widest chord name at the default text size. */
 const CHORD_NAME_WIDTH = 46;
 /** A shorter chord does not widen the chart any further, and its name may be cut off. */
-const MIN_NAMED_CHORD_MS = 800;
+const MIN_NAMED_CHORD_MS = 1100;
 
 /** The chords of A above those of B, aligned in time. */
 export function HarmonyEvidence({

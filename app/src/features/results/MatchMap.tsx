@@ -117,7 +117,7 @@ function Ribbons({
   }));
   // The closest passage stands out, and the others stay translucent however many overlap.
   const getOpacity = (index: number): number =>
-    index === 0 ? 0.4 : Math.min(0.18, 0.7 / ribbons.length);
+    index === 0 ? 0.3 : Math.min(0.15, 0.6 / ribbons.length);
 
   useEffect(() => {
     drawnHeight.set(

@@ -1,4 +1,8 @@
-import { formatTimeRange, type ComparisonResult } from '@akin/engine';
+import {
+  formatTimeRange,
+  listSummaryPassages,
+  type ComparisonResult,
+} from '@akin/engine';
 
 interface SummaryPart {
   readonly text: string;
@@ -13,9 +17,7 @@ export function splitSummary({
 }: Pick<ComparisonResult, 'summary' | 'passages'>): SummaryPart[] {
   const parts: SummaryPart[] = [];
   let textIndex = 0;
-  for (const passage of ['shared_audio', 'melody', 'harmony', 'rhythm'].flatMap(
-    kind => passages.find(candidate => candidate.kind === kind) ?? [],
-  )) {
+  for (const passage of listSummaryPassages(passages)) {
     const range = formatTimeRange(passage.aStartMs, passage.aEndMs);
     const rangeIndex = summary.indexOf(range, textIndex);
     if (rangeIndex !== -1) {

@@ -2,6 +2,8 @@ import { readSpan, toSampleIndex, type AudioBlocks } from './audioBlocks';
 import { addMargins, type TimeSpan } from './excerpts';
 
 const WAVEFORM_LENGTH = 128;
+/** An exponent above 1 keeps the beats of a dense mix visible. */
+const WAVEFORM_CONTRAST = 1.5;
 /** Levels are estimated from evenly spaced samples, because Hermes is too slow to read them all. */
 const WAVEFORM_PROBE_COUNT = 97;
 const LOUDNESS_PROBE_COUNT = 4999;
@@ -43,7 +45,7 @@ function computeWaveform(channels: readonly Float32Array[]): number[] {
     return estimateLevels(bucket, WAVEFORM_PROBE_COUNT).rmsLevel;
   });
   const maxLevel = Math.max(...levels, Number.EPSILON);
-  return levels.map(level => (100 * level) / maxLevel);
+  return levels.map(level => 100 * (level / maxLevel) ** WAVEFORM_CONTRAST);
 }
 
 function estimateLevels(

@@ -6,8 +6,8 @@ import { createPair, SIDES, type Pair, type Side } from './sides';
 
 /** −16 dBFS. */
 const TARGET_RMS_LEVEL = 0.16;
-/** Two peaks of this level stay below full scale at every balance. */
-const MAX_PEAK_LEVEL = 0.7;
+/** Two peaks of this level leave 3 dB of headroom, which covers the error of their estimates. */
+const MAX_PEAK_LEVEL = 0.5;
 /** −70 dBFS. A quieter clip counts as silence and is not amplified. */
 const MIN_RMS_LEVEL = 3e-4;
 

@@ -13,9 +13,9 @@ import type { Pair, Side } from './sides';
 
 /** Time for scheduled events to reach the audio thread. */
 const SCHEDULING_LEAD_SECONDS = 0.01;
-const EDGE_FADE_SECONDS = 0.01;
+const FADE_SECONDS = 0.01;
 const GAIN_TIME_CONSTANT_SECONDS = 0.008;
-/** A released voice has decayed by more than 100 dB after this time. */
+/** Time for a released voice to fade and to leave the buffers of the device. */
 export const RELEASE_SECONDS = 0.1;
 /** A time stretcher drops its buffered output when its input ends, so the input ends in silence. */
 const PADDING_SAMPLES = SAMPLE_RATE_HZ;
@@ -44,6 +44,8 @@ export interface Mixer {
     startProgress: number | null,
   ): Promise<Schedule>;
   setGains(gains: Pair<number>): void;
+  /** Time until the last voice ends, on the audio clock. */
+  getRemainingMs(): number;
   /** Fades out and returns the progress reached. */
   stopVoices(): number;
 }
@@ -52,6 +54,7 @@ interface ActiveVoice {
   readonly side: Side;
   readonly source: PitchShiftSource;
   readonly level: WebAudioParam;
+  readonly release: WebAudioParam;
   readonly startProgress: number;
   readonly startTime: number;
   readonly endTime: number;
@@ -77,8 +80,8 @@ export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
 
   /** Returns the progress of the first voice at `time`. */
   function releaseVoices(time: number): number {
-    for (const { level, source } of activeVoices) {
-      level.setTargetAtTime(0, time, GAIN_TIME_CONSTANT_SECONDS);
+    for (const { release, source } of activeVoices) {
+      scheduleFade(release, 1, 0, time);
       source.stop(time + RELEASE_SECONDS);
     }
     const progress =
@@ -115,6 +118,12 @@ export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
         );
       }
     },
+    getRemainingMs: () =>
+      1000 *
+      Math.max(
+        0,
+        ...activeVoices.map(({ endTime }) => endTime - context.currentTime),
+      ),
     stopVoices: () =>
       releaseVoices(context.currentTime + SCHEDULING_LEAD_SECONDS),
   };
@@ -136,7 +145,7 @@ function createPaddedBuffer(
   return buffer;
 }
 
-/** Connects source → envelope → level → destination, so that the voice is heard from `startTime`. */
+/** Connects source → envelope → release → level → destination, so that the voice is heard from `startTime`. */
 function startVoice(
   context: WebAudioContext,
   { side, clip, gain, playbackRate }: Voice,
@@ -146,22 +155,40 @@ function startVoice(
 ): ActiveVoice {
   const clipSeconds = clip.channels[0].length / SAMPLE_RATE_HZ;
   const remainingSeconds = ((1 - startProgress) * clipSeconds) / playbackRate;
-  const endTime = startTime + Math.max(remainingSeconds, 3 * EDGE_FADE_SECONDS);
+  const endTime = startTime + Math.max(remainingSeconds, 3 * FADE_SECONDS);
 
   const envelope = context.createGain();
   envelope.gain.value = 0;
-  envelope.gain.setValueAtTime(0, startTime);
-  envelope.gain.linearRampToValueAtTime(1, startTime + EDGE_FADE_SECONDS);
-  envelope.gain.setValueAtTime(1, endTime - EDGE_FADE_SECONDS);
-  envelope.gain.linearRampToValueAtTime(0, endTime);
+  scheduleFade(envelope.gain, 0, 1, startTime);
+  scheduleFade(envelope.gain, 1, 0, endTime - FADE_SECONDS);
+  const release = context.createGain();
   const level = context.createGain();
   level.gain.value = gain;
 
   source.connect(envelope);
-  envelope.connect(level);
+  envelope.connect(release);
+  release.connect(level);
   level.connect(context.destination);
   source.start(startTime - source.latencySeconds, startProgress * clipSeconds);
-  return { side, source, level: level.gain, startProgress, startTime, endTime };
+  return {
+    side,
+    source,
+    level: level.gain,
+    release: release.gain,
+    startProgress,
+    startTime,
+    endTime,
+  };
+}
+
+function scheduleFade(
+  gain: WebAudioParam,
+  startGain: number,
+  endGain: number,
+  startTime: number,
+): void {
+  gain.setValueAtTime(startGain, startTime);
+  gain.linearRampToValueAtTime(endGain, startTime + FADE_SECONDS);
 }
 
 function getProgress(

@@ -82,12 +82,17 @@ export function createTransport(
       progress ?? stoppedProgress,
     );
     stoppedProgress = null;
-    const { delayMs, durationsMs } = schedule;
-    endTimer = setTimeout(
-      listener.onEnd,
-      delayMs + Math.max(durationsMs.A, durationsMs.B),
-    );
     listener.onSchedule(schedule);
+    waitForEnd(mixer);
+  }
+
+  /** The audio clock lags behind a timer while the device starts, so the timer only prompts a check. */
+  function waitForEnd(mixer: Mixer): void {
+    const remainingMs = mixer.getRemainingMs();
+    endTimer = setTimeout(
+      remainingMs > 0 ? () => waitForEnd(mixer) : listener.onEnd,
+      remainingMs,
+    );
   }
 
   function stopVoices(progress: number | null): void {
