@@ -1,11 +1,11 @@
-import { isPlanId, PRODUCT_IDS, type ProductId } from '@akin/protocol';
-
 import {
   BillingError,
   type Billing,
   type Receipt,
   type StoreProduct,
 } from '@akin/app/src/services/capabilities/billing';
+import { isPlanId, PRODUCT_IDS, type ProductId } from '@akin/protocol';
+
 import { encodeFakeReceipt, type FakeTransaction } from './fakeReceipt';
 
 const DISPLAY_PRICES: Record<ProductId, string> = {
@@ -18,13 +18,48 @@ const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 export type PaymentChoice = 'pay' | 'defer' | 'decline' | 'cancel';
 
+interface FakeStoreState {
+  activePlan?: FakeTransaction;
+  readonly unfinishedReceiptsById: Record<string, Receipt>;
+  readonly deferredTransactions: FakeTransaction[];
+}
+
 export interface FakeBilling extends Billing {
+  /** Plain data. Pass it to `createFakeBilling` to continue after a relaunch. */
+  readonly state: FakeStoreState;
   /** Completes the deferred payments, as a parent's approval would. */
   approveDeferredPayments(): void;
 }
 
 function getProduct(productId: ProductId): StoreProduct {
   return { productId, displayPrice: DISPLAY_PRICES[productId] };
+}
+
+function createTransaction(
+  productId: ProductId,
+  userId: string,
+  activePlan?: FakeTransaction,
+): FakeTransaction {
+  // Only an upgrade starts a new period. Any other change applies at the renewal.
+  const isUpgrade =
+    productId === 'studio' && activePlan?.productId === 'creator';
+  if (isPlanId(productId) && activePlan?.period && !isUpgrade) {
+    const period = { ...activePlan.period, renewalProductId: productId };
+    return { ...activePlan, period };
+  }
+  return {
+    transactionId: Math.random().toString(36).slice(2),
+    productId,
+    userId,
+    state: 'paid',
+    period: isPlanId(productId)
+      ? {
+          subscriptionId: userId,
+          expiresAtMs: Date.now() + PERIOD_MS,
+          renewalProductId: productId,
+        }
+      : undefined,
+  };
 }
 
 /**
@@ -35,44 +70,20 @@ export function createFakeBilling(
   showPaymentSheet: (
     product: StoreProduct,
   ) => Promise<PaymentChoice> = async () => 'pay',
+  state: FakeStoreState = {
+    unfinishedReceiptsById: {},
+    deferredTransactions: [],
+  },
 ): FakeBilling {
+  const { unfinishedReceiptsById, deferredTransactions } = state;
   const listeners = new Set<(receipt: Receipt) => void>();
-  const unfinishedReceipts = new Map<string, Receipt>();
-  const deferredTransactions: FakeTransaction[] = [];
-  let activePlan: FakeTransaction | undefined;
-
-  function createTransaction(
-    productId: ProductId,
-    userId: string,
-  ): FakeTransaction {
-    // Only an upgrade starts a new period. Any other change applies at the renewal.
-    const isUpgrade =
-      productId === 'studio' && activePlan?.productId === 'creator';
-    if (isPlanId(productId) && activePlan?.period && !isUpgrade) {
-      const period = { ...activePlan.period, renewalProductId: productId };
-      return { ...activePlan, period };
-    }
-    return {
-      transactionId: Math.random().toString(36).slice(2),
-      productId,
-      userId,
-      state: 'paid',
-      period: isPlanId(productId)
-        ? {
-            subscriptionId: activePlan?.period?.subscriptionId ?? userId,
-            expiresAtMs: Date.now() + PERIOD_MS,
-            renewalProductId: productId,
-          }
-        : undefined,
-    };
-  }
 
   function completeTransaction(transaction: FakeTransaction): Receipt {
     if (transaction.period) {
-      activePlan = transaction;
+      state.activePlan = transaction;
     }
     const receipt = encodeFakeReceipt(transaction);
-    unfinishedReceipts.set(receipt.transactionId, receipt);
+    unfinishedReceiptsById[receipt.transactionId] = receipt;
     return receipt;
   }
 
@@ -81,12 +92,25 @@ export function createFakeBilling(
     listeners.forEach(listener => listener(receipt));
   }
 
+  /** Unlike a real store, it sells a new plan to each test account. */
+  function findCurrentPlan(userId: string): FakeTransaction | undefined {
+    const { activePlan } = state;
+    const isCurrent =
+      activePlan?.period && activePlan.period.expiresAtMs > Date.now();
+    return isCurrent && activePlan.userId === userId ? activePlan : undefined;
+  }
+
   return {
+    state,
     products: async () => PRODUCT_IDS.map(getProduct),
 
     async buy(productId, userId) {
       const choice = await showPaymentSheet(getProduct(productId));
-      const transaction = createTransaction(productId, userId);
+      const transaction = createTransaction(
+        productId,
+        userId,
+        findCurrentPlan(userId),
+      );
       switch (choice) {
         case 'pay':
           return {
@@ -107,14 +131,14 @@ export function createFakeBilling(
     },
 
     restore: async () => [
-      ...unfinishedReceipts.values(),
-      ...(activePlan ? [encodeFakeReceipt(activePlan)] : []),
+      ...Object.values(unfinishedReceiptsById),
+      ...(state.activePlan ? [encodeFakeReceipt(state.activePlan)] : []),
     ],
 
-    getUnfinishedReceipts: async () => [...unfinishedReceipts.values()],
+    getUnfinishedReceipts: async () => Object.values(unfinishedReceiptsById),
 
     async finishTransaction({ transactionId }) {
-      unfinishedReceipts.delete(transactionId);
+      delete unfinishedReceiptsById[transactionId];
     },
 
     addReceiptListener(listener) {
@@ -124,6 +148,7 @@ export function createFakeBilling(
 
     /** Cancels the plan, or resumes a cancelled one. */
     async openSubscriptionManagement() {
+      const { activePlan } = state;
       if (activePlan?.period && isPlanId(activePlan.productId)) {
         const { period, productId } = activePlan;
         const renewalProductId = period.renewalProductId ? null : productId;

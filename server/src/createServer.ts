@@ -9,6 +9,7 @@ import {
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import type { Dependencies } from './dependencies';
+import { closeConnectionsOnShutdown } from './http/closeConnectionsOnShutdown';
 import { handleError, handleUnknownRoute } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { registerOpenApi } from './http/openApi';
@@ -46,6 +47,7 @@ export async function createServer(
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
+  closeConnectionsOnShutdown(server);
 
   await server.register(helmet);
   await server.register(rateLimit, {

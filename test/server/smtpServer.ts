@@ -33,6 +33,7 @@ export async function startSmtpServer() {
   await once(listener, 'listening');
   return {
     url: `smtp://akin:password@127.0.0.1:${listener.address().port}`,
+    listener,
     messages,
     close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
   };

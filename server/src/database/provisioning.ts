@@ -32,14 +32,12 @@ async function runMaintenanceQuery(
   });
   try {
     await client.connect();
+    return (await client.query(statement, values)).rows.length;
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new DatabaseUnavailableError(
       `PostgreSQL is not available at ${client.host}:${client.port} (${message || code}). Start it or set DATABASE_URL.`,
     );
-  }
-  try {
-    return (await client.query(statement, values)).rows.length;
   } finally {
     await client.end();
   }

@@ -48,6 +48,7 @@ interface PurchasesTable {
   renewalProductId: PlanId | null;
   /** True once a renewal or a plan change has started a later period. */
   isSuperseded: Generated<boolean>;
+  /** When the store was last asked about the purchase. */
   verifiedAt: Date;
   createdAt: Generated<Date>;
 }

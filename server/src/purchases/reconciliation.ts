@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/schema';
+import { NOW } from '../database/time';
 import type { Dependencies } from '../dependencies';
 import { hashText } from '../hashing';
 import type { StoreNotification } from '../stores/storeGateway';
@@ -12,8 +13,10 @@ const IS_RECENT_PLAN = sql`expires_at > now() - interval '100 days'`;
 
 /** Unsettled purchases and plans at their renewal are due on every run, other plans daily. */
 const IS_DUE = sql<SqlBool>`(
-  state = 'pending'
-  or (state = 'granted' and not is_acknowledged)
+  (
+    (state = 'pending' or (state = 'granted' and not is_acknowledged))
+    and created_at > now() - interval '30 days'
+  )
   or (
     renewal_product_id is not null
     and expires_at between now() - interval '1 day' and now() + interval '1 hour'
@@ -27,10 +30,11 @@ async function refreshPurchases(
   filter: Expression<SqlBool>,
 ): Promise<void> {
   const purchases = await dependencies.database
-    .selectFrom('purchases')
-    .select(['productId', 'token'])
+    .updateTable('purchases')
+    .set({ verifiedAt: NOW })
     .where('isSuperseded', '=', false)
     .where(filter)
+    .returning(['productId', 'token'])
     .execute();
   for (const purchase of purchases) {
     try {

@@ -44,6 +44,17 @@ function getVerificationResult({
   }
 }
 
+/** Google Play reports a token as expired when its period continues under a new token. */
+function isReplacedSubscription(
+  { subscriptionId, expiresAt }: SubscriptionPeriod,
+  { subscriptionHash }: Pick<Purchase, 'subscriptionHash'>,
+): boolean {
+  return (
+    expiresAt <= new Date() &&
+    !subscriptionHash?.equals(hashText(subscriptionId))
+  );
+}
+
 function savePurchase(
   transaction: DatabaseTransaction,
   accountId: string,
@@ -110,7 +121,7 @@ export async function recordTransaction(
 
   const previous = await transaction
     .selectFrom('purchases')
-    .select('accountId')
+    .select(['accountId', 'subscriptionHash'])
     .where('transactionHash', '=', hashText(transactionId))
     .executeTakeFirst();
   const ownerId =
@@ -123,6 +134,9 @@ export async function recordTransaction(
   // A redeemed period is still recorded, without checks, so that its renewals follow.
   if (!previous && !period && (await isRedeemed(transaction, transactionId))) {
     return { status: 'failed', reason: 'already_redeemed' };
+  }
+  if (previous && period && isReplacedSubscription(period, previous)) {
+    return { status: 'failed', reason: 'expired' };
   }
 
   await lockAccount(transaction, ownerId);

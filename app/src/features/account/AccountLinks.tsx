@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
+import { useAccount } from '../../state/account';
 import { useServices } from '../../state/services';
 import { ExternalLinkRow } from '../legal/ExternalLinkRow';
 
@@ -13,11 +14,14 @@ export function AccountLinks({
 }): ReactElement {
   const navigation = useNavigation();
   const { billing } = useServices().capabilities;
+  const isSignedIn = useAccount() !== null;
   return (
     <View>
       <ExternalLinkRow
         title="Manage subscription"
-        subtitle="Plans renew monthly until you cancel."
+        subtitle={
+          isSignedIn ? 'Plans renew monthly until you cancel.' : undefined
+        }
         onOpen={() => billing.openSubscriptionManagement()}
       />
       <ListRow

@@ -33,9 +33,8 @@ export function AccountSummary(): ReactElement {
         <AccountFacts account={account} />
       ) : (
         <Text color="textSecondary">
-          Comparing two songs is free. A catalogue check finds released songs
-          that sound like yours. Sign in to buy checks, or to use the ones you
-          have.
+          A check finds released songs that sound like yours. Sign in to buy and
+          use checks.
         </Text>
       )}
     </View>

@@ -55,6 +55,7 @@ export function CodeField({
       <TextInput
         aria-label="Six-digit code"
         value={code}
+        selection={{ start: code.length, end: code.length }}
         readOnly={isLocked}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -125,6 +125,10 @@ export function createPurchaseService(
       for (const receipt of receipts ?? []) {
         await deliverReceipt(receipt);
       }
+      // If only the response was lost, Google Play no longer lists the receipt.
+      if (activity.getValue()?.status === 'unverified') {
+        activity.setValue(null);
+      }
     },
   };
 }
