@@ -151,10 +151,14 @@ function addDrums(
     },
   };
   const stepSeconds = 15 / bpm;
+  const tuningRatio = 0.85 + 0.3 * getRandom();
   for (const drum of ['kick', 'snare', 'hiHat'] as const) {
     for (let step = 0; step * stepSeconds < durationSeconds; step++) {
       if (drums[drum]?.[step % 16] === 'x') {
-        addWaveform(samples, step * stepSeconds, 0.25, waveforms[drum]);
+        const startSeconds = step * stepSeconds + 0.015 * getRandom();
+        addWaveform(samples, startSeconds, 0.25, time =>
+          waveforms[drum](tuningRatio * time),
+        );
       }
     }
   }
