@@ -17,6 +17,10 @@ export function launchChromium(
   }
   return chromium.launch({
     executablePath,
-    args: ['--enable-unsafe-swiftshader', ...extraArguments],
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+      ...extraArguments,
+    ],
   });
 }

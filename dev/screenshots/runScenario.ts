@@ -43,6 +43,7 @@ export async function runScenario(
     await emulatePhone(page, session, LARGE_PHONE);
     // tsx wraps named functions in `__name`, also those that `page.evaluate` sends to the page.
     await page.addInitScript('window.__name = target => target');
+    await page.addInitScript(cacheMediaQueryResults);
     await page.goto(pageUrl);
     await page.waitForFunction(() => 'akin' in window);
     await scenario.run({
@@ -67,6 +68,20 @@ export async function runScenario(
   if (pageErrors.length > 0) {
     throw pageErrors[0];
   }
+}
+
+/**
+ * Runs in the page. Chromium skips the change event of a media query that is
+ * read between the change and the next frame, as a render in progress does.
+ */
+function cacheMediaQueryResults(): void {
+  const createQuery = window.matchMedia.bind(window);
+  window.matchMedia = text => {
+    const query = createQuery(text);
+    let { matches } = query;
+    query.addEventListener('change', event => (matches = event.matches));
+    return Object.defineProperty(query, 'matches', { get: () => matches });
+  };
 }
 
 async function emulatePhone(

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync, mkdtempSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { pathToFileURL } from 'node:url';
 
-import type { AudioDecoder } from '@akin/app/src/services/capabilities/audioDecoder';
 import type { CoreCapabilities } from '@akin/app/src/services/capabilities/coreCapabilities';
 import type { PickedFile } from '@akin/app/src/services/capabilities/filePicker';
-import { decodeAudioFile, probeAudioFile } from '@akin/engine-node';
 
 import { createTemporaryDirectory } from '../audio/audioFiles';
 import { runtime } from '../audio/engine';
+import { createFfmpegDecoder } from './ffmpegDecoder';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { createNodeFileStore } from './nodeFileStore';
 
@@ -22,20 +21,6 @@ export function createTemporaryCopy(filePath: string) {
   const copyPath = path.join(temporaryDirectory, randomUUID());
   copyFileSync(filePath, copyPath);
   return pathToFileURL(copyPath).href;
-}
-
-function createFfmpegDecoder(): AudioDecoder {
-  return {
-    async probeDurationMs(uri) {
-      const { durationMs } = await probeAudioFile(fileURLToPath(uri));
-      if (durationMs === null) {
-        throw new Error(`The header of ${uri} has no duration`);
-      }
-      return durationMs;
-    },
-    decodeFile: (uri, sampleRateHz) =>
-      decodeAudioFile(fileURLToPath(uri), { sampleRateHz }),
-  };
 }
 
 /** The user cancels the picker, unless `queueFile` has queued a choice. */

@@ -1,6 +1,5 @@
 import {
   AUDIO_DIRECTORY,
-  COMPARISON_DIRECTORY,
   FEATURE_DIRECTORY,
 } from '@akin/app/src/repositories/filePaths';
 import type { CoreCapabilities } from '@akin/app/src/services/capabilities/coreCapabilities';
@@ -11,11 +10,7 @@ export async function listStoredData({
   keyValueStore,
 }: CoreCapabilities) {
   const names = await keyValueStore.getAllKeys();
-  for (const directory of [
-    AUDIO_DIRECTORY,
-    COMPARISON_DIRECTORY,
-    FEATURE_DIRECTORY,
-  ]) {
+  for (const directory of [AUDIO_DIRECTORY, FEATURE_DIRECTORY]) {
     const fileNames = await fileStore.listFiles(directory);
     names.push(...fileNames.map(fileName => `${directory}/${fileName}`));
   }

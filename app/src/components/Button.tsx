@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     borderWidth: LINE_WIDTH,
   },
   large: { minHeight: 52 },
-  inRow: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+  inRow: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
   label: { flexShrink: 1 },
   narrowLabel: { fontSize: 15 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },

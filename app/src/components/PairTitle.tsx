@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSmallScreen } from '../theme';
 import { Text } from './Text';
 
 interface PairTitleProps {
@@ -10,6 +11,7 @@ interface PairTitleProps {
 
 /** "A and B", centred. Each title is truncated separately, so a long one never hides the other. */
 export function PairTitle({ titleA, titleB }: PairTitleProps): ReactElement {
+  const variant = useIsSmallScreen() ? 'subheading' : 'heading';
   return (
     <View
       accessible
@@ -17,11 +19,11 @@ export function PairTitle({ titleA, titleB }: PairTitleProps): ReactElement {
       aria-label={`${titleA} and ${titleB}`}
       style={styles.row}
     >
-      <Text variant="heading" numberOfLines={1} style={styles.title}>
+      <Text variant={variant} numberOfLines={1} style={styles.title}>
         {titleA}
       </Text>
-      <Text variant="heading" numberOfLines={1} style={styles.title}>
-        <Text variant="heading" color="textSecondary">
+      <Text variant={variant} numberOfLines={1} style={styles.title}>
+        <Text variant={variant} color="textSecondary">
           {'and '}
         </Text>
         {titleB}

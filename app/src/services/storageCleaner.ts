@@ -3,11 +3,10 @@ import pLimit from 'p-limit';
 import type { CoreRepositories } from '../repositories/coreRepositories';
 import {
   AUDIO_DIRECTORY,
-  COMPARISON_DIRECTORY,
   FEATURE_DIRECTORY,
   getFeaturePath,
-  parseOwnerId,
   parseSha256,
+  parseTrackId,
 } from '../repositories/filePaths';
 import type { Repository } from '../repositories/recordStore';
 import type { FileStore } from './capabilities/fileStore';
@@ -54,7 +53,7 @@ export function createStorageCleaner(
     return fileNames.map(fileName => `${directory}/${fileName}`);
   }
 
-  /** Returns a predicate that is true for the id of an unused track, result or comparison. */
+  /** Returns a predicate that is true for the id of an unused track or result. */
   async function loadUnusedIdPredicate(): Promise<(id: string) => boolean> {
     const retainedIds = [...retainCounts.keys()];
     const comparisonIds = await comparisons.listIds();
@@ -64,7 +63,6 @@ export function createStorageCleaner(
     );
     const usedIds = new Set([
       ...retainedIds,
-      ...comparisonIds,
       ...referencedTrackIds.flat(),
       ...records.flatMap(record => [
         record.trackAId,
@@ -83,7 +81,6 @@ export function createStorageCleaner(
     // Candidates are listed before references, so nothing created during the pass is removed.
     const featurePaths = await listPaths(FEATURE_DIRECTORY);
     const audioPaths = await listPaths(AUDIO_DIRECTORY);
-    const comparisonPaths = await listPaths(COMPARISON_DIRECTORY);
     const idLists = await Promise.all(
       dependentRepositories.map(repository => repository.listIds()),
     );
@@ -93,16 +90,15 @@ export function createStorageCleaner(
       await repository.deleteRecords(idLists[index].filter(isUnusedId));
     }
 
-    const hasUnusedOwner = (path: string): boolean =>
-      isUnusedId(parseOwnerId(path));
+    const isUnusedAudio = (path: string): boolean =>
+      isUnusedId(parseTrackId(path));
     const usedFeaturePaths = new Set(
       audioPaths
-        .filter(path => !hasUnusedOwner(path))
+        .filter(path => !isUnusedAudio(path))
         .map(path => getFeaturePath(parseSha256(path))),
     );
     const unusedPaths = [
-      ...audioPaths.filter(hasUnusedOwner),
-      ...comparisonPaths.filter(hasUnusedOwner),
+      ...audioPaths.filter(isUnusedAudio),
       ...featurePaths.filter(path => !usedFeaturePaths.has(path)),
     ];
     for (const path of unusedPaths) {

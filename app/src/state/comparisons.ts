@@ -64,15 +64,10 @@ export function useFinishedComparison(
   comparisonId: string,
 ): Loaded<FinishedComparison> {
   const records = useComparisonWithTracks(comparisonId);
-  const latestResult = useResult(records?.comparison.resultId);
-  const [loaded, setLoaded] = useState({ comparisonId, result: latestResult });
-  const isOutdated =
-    loaded.comparisonId !== comparisonId ||
-    (latestResult !== undefined && latestResult !== loaded.result);
-  if (isOutdated) {
-    setLoaded({ comparisonId, result: latestResult });
-  }
-  const { result } = loaded;
+  const result = useLastLoadedValue(
+    useResult(records?.comparison.resultId),
+    comparisonId,
+  );
   return useMemo(
     () => records && result && { ...records, result },
     [records, result],
@@ -84,4 +79,17 @@ export function useAnalysisRun(comparison: Comparison): AnalysisRun {
   return (
     useRecoilValue(analysisRunState(comparison.id)) ?? getStoredRun(comparison)
   );
+}
+
+/** While `value` is loading, returns the value that was last loaded for the same `key`. */
+function useLastLoadedValue<Value>(
+  value: Loaded<Value>,
+  key: string,
+): Loaded<Value> {
+  const [last, setLast] = useState({ key, value });
+  if (key !== last.key || (value !== undefined && value !== last.value)) {
+    setLast({ key, value });
+    return value;
+  }
+  return last.value;
 }

@@ -1,4 +1,9 @@
-import type { InferenceRuntime, TensorMap } from '@akin/engine';
+import {
+  createInferenceRuntime,
+  SESSION_OPTIONS,
+  type InferenceRuntime,
+  type TensorMap,
+} from '@akin/engine';
 import moduleUrl from 'onnxruntime-web/ort-wasm-simd-threaded.mjs?url';
 import wasmUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
@@ -12,20 +17,19 @@ const MODEL_URLS = import.meta.glob<string>('./*.onnx', {
 export function createBrowserInferenceRuntime(): InferenceRuntime {
   env.wasm.wasmPaths = { mjs: moduleUrl, wasm: wasmUrl };
   env.wasm.numThreads = 1;
-  const sessions: Record<string, Promise<InferenceSession>> = {};
 
-  return {
-    async runModel(modelName, inputs) {
-      sessions[modelName] ??= InferenceSession.create(
-        MODEL_URLS[`./${modelName}.onnx`],
-      );
-      const session = await sessions[modelName];
+  return createInferenceRuntime(async modelName => {
+    const session = await InferenceSession.create(
+      MODEL_URLS[`./${modelName}.onnx`],
+      { ...SESSION_OPTIONS },
+    );
+    return async inputs => {
       // Unlike on a phone, a run blocks this thread, so input and rendering get a turn first.
       await new Promise(resolve => setTimeout(resolve));
       const feeds = Object.entries(inputs).map(
         ([name, { data, dims }]) => [name, new Tensor(data, dims)] as const,
       );
       return (await session.run(Object.fromEntries(feeds))) as TensorMap;
-    },
-  };
+    };
+  });
 }

@@ -33,6 +33,8 @@ function installStageBreakpoint(): void {
   let offsetMs = 0;
   Date.now = () => getRealTime() + (offsetMs += 30);
 
+  const isPromiseResolver = (callback: () => void): boolean =>
+    String(callback).includes('[native code]');
   const setRealTimeout = window.setTimeout;
   const runUnlessHeld = (callback: () => void): void => {
     if (
@@ -47,7 +49,7 @@ function installStageBreakpoint(): void {
   };
   Object.assign(window, {
     setTimeout: (callback: () => void, delayMs?: number) =>
-      delayMs === 0
+      delayMs === 0 && isPromiseResolver(callback)
         ? setRealTimeout(runUnlessHeld, 0, callback)
         : setRealTimeout(callback, delayMs),
   });

@@ -51,7 +51,8 @@ export function describeStageResult(
     return describeTempi(profiles.map(({ bpm }) => bpm && Math.round(bpm)));
   }
   if (stage === 'harmony' && profiles.every(({ key }) => key !== null)) {
-    return profiles.map(({ key }) => key).join(' and ');
+    // A no-break space keeps each key on one line.
+    return profiles.map(({ key }) => key?.replace(' ', '\u00a0')).join(' and ');
   }
   const value = stageValues[stage] ?? null;
   if (value === null) {

@@ -43,12 +43,14 @@ export function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const symbolWidth = 2 * useSymbolDiameter();
-  const subtitleVariant = useIsSmallScreen() ? 'caption' : 'body';
+  const isSmallScreen = useIsSmallScreen();
+  const subtitleVariant = isSmallScreen ? 'caption' : 'body';
   const date = formatListDate(createdAt);
 
   return (
     <ListRow
       title={title}
+      titleVariant={isSmallScreen ? 'subheading' : 'heading'}
       isTruncated
       leading={
         !isLargeText && (

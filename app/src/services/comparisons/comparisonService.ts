@@ -124,8 +124,8 @@ export function createComparisonService({
     analysisQueue.abortTask(id);
     void storageCleaner.removeUnusedData(
       comparison
-        ? [id, comparison.trackAId, comparison.trackBId, comparison.resultId]
-        : [id],
+        ? [comparison.trackAId, comparison.trackBId, comparison.resultId]
+        : [],
     );
   }
 
