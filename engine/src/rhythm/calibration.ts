@@ -1,0 +1,20 @@
+import type { Calibration } from '../calibration/scoreMatch';
+import chanceModel from './chanceModel.json';
+
+export const RHYTHM_CALIBRATION: Calibration = {
+  chanceModel,
+  significanceCurve: [
+    [-0.6, 0],
+    [0, 10],
+    [0.55, 27],
+    [1, 48],
+    [1.5, 75],
+    [2.2, 92],
+  ],
+  identityCurve: [
+    [0.7, 0],
+    [0.82, 90],
+    [0.97, 100],
+  ],
+  minPassageSimilarity: 50,
+};

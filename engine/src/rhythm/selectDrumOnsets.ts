@@ -1,0 +1,40 @@
+import { createRecord } from './createRecord';
+import { DRUMS, type Drum } from './parameters';
+import type { Peaks } from './pickPeaks';
+
+const MIN_STRENGTHS = { kick: 0.5, snare: 0.3, hiHat: 0.4 };
+/** Plucked strings and consonants cause scattered strokes; a kit gives a run of certain ones. */
+const CERTAIN_STRENGTH = 0.7;
+const RUN_STROKE_COUNT = 8;
+const MAX_RUN_DURATION_MS = 10_000;
+
+/** Returns the stroke times of each drum, or none at all if the track has no drums. */
+export function selectDrumOnsets(
+  onsets: Readonly<Record<Drum, Peaks>>,
+): Record<Drum, number[]> {
+  const hasDrums = DRUMS.some(drum =>
+    hasStrokeRun(selectTimes(onsets[drum], CERTAIN_STRENGTH)),
+  );
+  return createRecord(DRUMS, drum =>
+    hasDrums ? selectTimes(onsets[drum], MIN_STRENGTHS[drum]) : [],
+  );
+}
+
+function selectTimes(
+  { timesMs, strengths }: Peaks,
+  minStrength: number,
+): number[] {
+  const selectedMs: number[] = [];
+  for (let index = 0; index < timesMs.length; index++) {
+    if (strengths[index] >= minStrength) {
+      selectedMs.push(timesMs[index]);
+    }
+  }
+  return selectedMs;
+}
+
+function hasStrokeRun(timesMs: readonly number[]): boolean {
+  return timesMs
+    .slice(RUN_STROKE_COUNT - 1)
+    .some((endMs, index) => endMs - timesMs[index] <= MAX_RUN_DURATION_MS);
+}

@@ -1,0 +1,1 @@
+"""The model that recognises instrument families."""

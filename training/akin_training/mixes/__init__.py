@@ -1,0 +1,1 @@
+"""Labelled full mixes, on which the rhythm and instrument models train."""

@@ -1,0 +1,1 @@
+"""The model that detects drum strokes, note onsets, beats and downbeats."""
