@@ -127,10 +127,9 @@ export async function touchChart(
   await fireEventAsync(screen.getByLabelText(label), 'layout', {
     nativeEvent: { layout: { width: CHART_WIDTH } },
   });
+  const point = { x: fraction * CHART_WIDTH, y: 0 };
   await act(async () =>
-    fireGestureHandler(getByGestureTestId(gestureTestId), [
-      { x: fraction * CHART_WIDTH, y: 0 },
-    ]),
+    fireGestureHandler(getByGestureTestId(gestureTestId), [point, point]),
   );
 }
 
