@@ -28,9 +28,11 @@ const MIN_MATCH_DURATION_MS = 2000;
 /** A match of the minimum duration can measure this much shorter. */
 const DURATION_TOLERANCE_MS = 200;
 const MAX_REFINED_COUNT = 64;
-const MAX_CANDIDATE_COUNT = 12;
 /** A seed with a lower score is traced only if it is the best so far, to measure the chance level. */
 const MIN_SEED_SCORE = 0.11;
+/** Chance matches are weaker and shorter than these limits. They must not hide a real match at the same times. */
+const MIN_CONCLUSIVE_STATISTIC = 0.16;
+const MIN_CONCLUSIVE_DURATION_MS = 10_000;
 const SEARCH_PROGRESS_SHARE = 0.8;
 
 /** Finds audio that both tracks contain. Returns null if either is only silence or steady tones. */
@@ -61,6 +63,7 @@ export async function matchSharedAudio(
   };
 }
 
+/** Refines and traces the best alignments, skipping those within a passage that is already found. */
 async function verifyAlignments(
   pair: SpectrogramPair,
   alignments: readonly Alignment[],
@@ -69,25 +72,40 @@ async function verifyAlignments(
   const candidates: PassageCandidate[] = [];
   let pending = alignments;
   let bestScore = 0;
-  for (let refinedCount = 0; refinedCount < MAX_REFINED_COUNT; refinedCount++) {
-    if (pending.length === 0 || candidates.length === MAX_CANDIDATE_COUNT) {
-      break;
-    }
+  for (
+    let count = 0;
+    count < MAX_REFINED_COUNT && pending.length > 0;
+    count++
+  ) {
     const seed = await refineAlignment(pair, pending[0], context);
     pending = pending.slice(1);
-    if (seed.score <= Math.min(bestScore, MIN_SEED_SCORE)) {
+    const isPromising = seed.score > Math.min(bestScore, MIN_SEED_SCORE);
+    const candidate = isPromising
+      ? await traceCandidate(pair, seed, context)
+      : null;
+    if (!candidate) {
       continue;
     }
-    const candidate = await traceCandidate(pair, seed, context);
-    if (candidate) {
-      candidates.push(candidate);
-      bestScore = Math.max(bestScore, seed.score);
+    candidates.push(candidate);
+    bestScore = Math.max(bestScore, seed.score);
+    if (isConclusive(candidate)) {
       pending = pending.filter(
         alignment => !containsAlignment(candidate, alignment),
       );
     }
   }
   return candidates;
+}
+
+function isConclusive({
+  statistic,
+  aStartMs,
+  aEndMs,
+}: PassageCandidate): boolean {
+  return (
+    statistic >= MIN_CONCLUSIVE_STATISTIC ||
+    aEndMs - aStartMs >= MIN_CONCLUSIVE_DURATION_MS
+  );
 }
 
 /** Returns null if the match is too short. */
