@@ -23,5 +23,5 @@ export const PRODUCT_CHECK_COUNTS: Readonly<Record<ProductId, number>> = {
 };
 
 export function isPlanId(productId: ProductId): productId is PlanId {
-  return planIdSchema.safeParse(productId).success;
+  return productId in planIdSchema.enum;
 }

@@ -1,8 +1,9 @@
 import type { Account } from '@akin/protocol';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import { createInvalidSessionError } from '../auth/requireSession';
 import type { Database } from '../database/schema';
-import { getBalance } from '../ledger/balance';
+import { computeBalance, selectActivePurchases } from '../ledger/balance';
 
 export async function findOrCreateAccountId(
   database: Database,
@@ -22,13 +23,15 @@ export async function getAccount(
   database: Database,
   accountId: string,
 ): Promise<Account> {
-  const { email } = await database
+  const { email, purchases } = await database
     .selectFrom('accounts')
-    .select('email')
+    .select([
+      'email',
+      jsonArrayFrom(selectActivePurchases(database, accountId)).as('purchases'),
+    ])
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(() => createInvalidSessionError());
-  const balance = await getBalance(database, accountId);
-  return { userId: accountId, email, ...balance };
+  return { userId: accountId, email, ...computeBalance(purchases) };
 }
 
 /** Deletes the account, if it exists. Every table that refers to it cascades. */

@@ -1,7 +1,12 @@
 import { isPlanId, PRODUCT_CHECK_COUNTS, type Account } from '@akin/protocol';
+import {
+  sql,
+  type SelectQueryBuilder,
+  type ShallowDehydrateObject,
+  type SqlBool,
+} from 'kysely';
 
-import type { Database, Purchase } from '../database/schema';
-import { NOW } from '../database/time';
+import type { Database, Purchase, Schema } from '../database/schema';
 
 type ActivePurchase = Pick<
   Purchase,
@@ -9,15 +14,19 @@ type ActivePurchase = Pick<
 >;
 type Balance = Omit<Account, 'userId' | 'email'>;
 
+const IS_ACTIVE = sql<SqlBool>`
+  state = 'granted' and not is_superseded and (expires_at is null or expires_at > now())`;
+const SPENDING_ORDER = sql`expires_at nulls last, created_at`;
+
 /**
- * Returns the purchases whose checks can be spent, in spending order: plan
+ * Selects the purchases whose checks can be spent, in spending order: plan
  * periods, then packs from the oldest. A refunded, expired or superseded
  * purchase drops out of this list, and its unspent checks with it.
  */
-export function listActivePurchases(
+export function selectActivePurchases(
   database: Database,
   accountId: string,
-): Promise<ActivePurchase[]> {
+): SelectQueryBuilder<Schema, 'purchases', ActivePurchase> {
   return database
     .selectFrom('purchases')
     .select([
@@ -28,21 +37,14 @@ export function listActivePurchases(
       'renewalProductId',
     ])
     .where('accountId', '=', accountId)
-    .where('state', '=', 'granted')
-    .where('isSuperseded', '=', false)
-    .where(builder =>
-      builder('expiresAt', 'is', null).or('expiresAt', '>', NOW),
-    )
-    .orderBy('expiresAt', order => order.asc().nullsLast())
-    .orderBy('createdAt')
-    .execute();
+    .where(IS_ACTIVE)
+    .orderBy(SPENDING_ORDER);
 }
 
 /** With a plan in each store, the allowances add up and the longer-lasting plan is named. */
-export async function getBalance(
-  database: Database,
-  accountId: string,
-): Promise<Balance> {
+export function computeBalance(
+  activePurchases: readonly ShallowDehydrateObject<ActivePurchase>[],
+): Balance {
   const balance: Balance = {
     plan: 'none',
     planRenewsAt: null,
@@ -52,11 +54,12 @@ export async function getBalance(
     monthlyAllowance: 0,
     allowanceUsed: 0,
   };
-  for (const purchase of await listActivePurchases(database, accountId)) {
-    const { productId, remainingChecks, renewalProductId } = purchase;
+  for (const purchase of activePurchases) {
+    const { productId, remainingChecks, expiresAt, renewalProductId } =
+      purchase;
     balance.checkBalance += remainingChecks;
-    if (isPlanId(productId)) {
-      const periodEnd = purchase.expiresAt?.toISOString() ?? null;
+    if (expiresAt !== null && isPlanId(productId)) {
+      const periodEnd = new Date(expiresAt).toISOString();
       const allowance = PRODUCT_CHECK_COUNTS[productId];
       balance.plan = productId;
       balance.nextPlan = renewalProductId;

@@ -1,5 +1,5 @@
 import type { DatabaseTransaction, LedgerEntryType } from '../database/schema';
-import { listActivePurchases } from './balance';
+import { selectActivePurchases } from './balance';
 
 interface LedgerEntry {
   readonly purchaseId: string;
@@ -69,7 +69,10 @@ export async function reserveCheck(
   accountId: string,
 ): Promise<string | null> {
   await lockAccount(transaction, accountId);
-  const purchases = await listActivePurchases(transaction, accountId);
+  const purchases = await selectActivePurchases(
+    transaction,
+    accountId,
+  ).execute();
   const source = purchases.find(purchase => purchase.remainingChecks > 0);
   if (!source) {
     return null;
