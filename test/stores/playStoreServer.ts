@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import { jwtVerify } from 'jose';
 
 import { DAY_MS } from '../server/receipts';
+import { setUpTestServer } from '../server/testServer';
 import { createLoopbackGateway, writeTemporaryFile } from './storeGateway';
 
 const CLIENT_EMAIL = 'akin@example.com';
@@ -28,7 +29,7 @@ function createStatusError(statusCode: number) {
 }
 
 /** Simulates the Google Play Developer API on loopback, as its documentation describes it. */
-export async function startPlayStoreServer() {
+async function startPlayStoreServer() {
   const keys = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const purchasesByToken = new Map();
   const state = {
@@ -158,4 +159,17 @@ export async function startPlayStoreServer() {
         ...fields,
       }),
   };
+}
+
+/** Runs a simulated Google Play, and a server that verifies with it, for the enclosing suite. */
+export function setUpPlayStore() {
+  const playStore = {} as Awaited<ReturnType<typeof startPlayStoreServer>>;
+  beforeAll(async () => {
+    Object.assign(playStore, await startPlayStoreServer());
+  });
+  const server = setUpTestServer(() => ({
+    overrides: { storeGateway: playStore.createGateway() },
+  }));
+  afterAll(() => playStore.close());
+  return { playStore, server };
 }

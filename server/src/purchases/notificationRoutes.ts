@@ -10,17 +10,17 @@ export const notificationRoutes: RoutePlugin = async (server, dependencies) => {
       schema: {
         summary: 'Receive an App Store Server Notification, version 2',
         body: z.object({ signedPayload: z.string() }),
-        response: { 204: z.undefined() },
+        response: { 200: z.object({}) },
       },
     },
-    async ({ body }, reply) => {
+    async ({ body }) => {
       const notification = await dependencies.storeGateway.verifyNotification(
         body.signedPayload,
       );
       if (notification) {
         await applyNotification(dependencies, notification);
       }
-      return reply.code(204).send();
+      return {};
     },
   );
 };

@@ -119,7 +119,7 @@ describe('notifications', () => {
   });
 
   it('accepts a notification without a transaction', async () => {
-    expect((await sendNotification('TEST')).status).toBe(204);
+    expect((await sendNotification('TEST')).status).toBe(200);
   });
 
   it('returns status 400 for a notification that Apple did not sign', async () => {

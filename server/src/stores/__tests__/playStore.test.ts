@@ -1,24 +1,16 @@
-import { setUpTestServer } from '../../../../test/server/testServer';
-import { startPlayStoreServer } from '../../../../test/stores/playStoreServer';
+import { setUpPlayStore } from '../../../../test/stores/playStoreServer';
 import {
   applyStoreRefunds,
   refreshDuePurchases,
 } from '../../purchases/reconciliation';
 
-let playStore;
+const { playStore, server } = setUpPlayStore();
 let user;
 
-beforeAll(async () => {
-  playStore = await startPlayStoreServer();
-});
-const server = setUpTestServer(() => ({
-  overrides: { storeGateway: playStore.createGateway() },
-}));
 beforeEach(async () => {
   Object.assign(playStore.state, { failingMethods: [], voidedPurchases: [] });
   user = await server.signIn();
 });
-afterAll(() => playStore.close());
 
 describe('packs', () => {
   it('grants and consumes a paid pack', async () => {

@@ -1,24 +1,16 @@
 import { DAY_MS } from '../../../../test/server/receipts';
-import { setUpTestServer } from '../../../../test/server/testServer';
 import {
   createLineItem,
-  startPlayStoreServer,
+  setUpPlayStore,
 } from '../../../../test/stores/playStoreServer';
 import { refreshDuePurchases } from '../../purchases/reconciliation';
 
-let playStore;
+const { playStore, server } = setUpPlayStore();
 let user;
 
-beforeAll(async () => {
-  playStore = await startPlayStoreServer();
-});
-const server = setUpTestServer(() => ({
-  overrides: { storeGateway: playStore.createGateway() },
-}));
 beforeEach(async () => {
   user = await server.signIn();
 });
-afterAll(() => playStore.close());
 
 /** Subscribes until `remainingMs` from now and spends 5 checks. */
 async function startPlan(productId: string, remainingMs = 20 * DAY_MS) {
