@@ -3,28 +3,28 @@ import type { Tensor } from '../inference/inferenceRuntime';
 import { computeMean, findMaxIndex } from '../math/statistics';
 import { copyPadded } from '../signal/channelChunk';
 import { getPitchClass } from './notation';
-import { ALIGNMENT_ROW_COUNT, PITCH_CLASS_COUNT } from './parameters';
+import { ALIGNMENT_ROW_COUNT } from './parameters';
+import type { PitchClassVectors } from './trackSequence';
 
-const ALL_TRANSPOSITIONS = Array.from(
-  { length: PITCH_CLASS_COUNT },
-  (_, index) => getPitchClass(index + 5) - 5,
-);
+/** The first of equally good transpositions wins. */
+const ALL_TRANSPOSITIONS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6];
 /** How many of the next best transpositions make up `Alignment.backgroundScore`. */
 const BACKGROUND_TRANSPOSITION_COUNT = 5;
 
-/** `[frame, channel * pitch class]`. Transposing the music rotates every channel. */
-export type PitchClassSequence = Tensor<Float32Array>;
-
-export interface AlignmentProblem {
-  readonly a: PitchClassSequence;
-  readonly b: PitchClassSequence;
-  /** An aligned pair of frames gains its inner product minus this. */
+export interface AlignmentScoring {
+  /** Cosine similarity above which an aligned pair of vectors adds to the score. */
   readonly threshold: number;
-  /** Cost of skipping a frame of either sequence. */
+  /** Cost of skipping a vector of either sequence. */
   readonly warpCost: number;
 }
 
-export interface Alignment {
+/** The vectors of A are the rows of the alignment matrix, and those of B its columns. */
+interface AlignmentProblem extends AlignmentScoring {
+  readonly a: PitchClassVectors;
+  readonly b: PitchClassVectors;
+}
+
+interface Alignment {
   readonly score: number;
   /** Pitch of B relative to A, from −5 to 6 semitones. */
   readonly transposition: number;
@@ -32,9 +32,9 @@ export interface Alignment {
   readonly backgroundScore: number;
 }
 
-/** The alignments that end at one frame of A. */
+/** The alignments that end at one vector of A. */
 export interface ScoreRow {
-  /** Score of the best alignment that ends at each frame of B. */
+  /** Score of the best alignment that ends at each vector of B. */
   readonly scores: Float32Array;
   readonly bestColumn: number;
 }

@@ -13,9 +13,9 @@ export const HARMONY_CALIBRATION: Calibration = {
     [5, 97],
   ],
   identityCurve: [
-    [0.6, 0],
-    [0.8, 88],
-    [0.95, 100],
+    [0.75, 0],
+    [0.87, 90],
+    [0.98, 100],
   ],
   minPassageSimilarity: 50,
 };

@@ -1,10 +1,9 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import { findMaxIndex } from '../math/statistics';
-import { TRIAD_COUNT } from './notation';
+import { CLASS_COUNT } from './notation';
 
-const CLASS_COUNT = TRIAD_COUNT + 1;
 /** In units of log probability. */
-const CHORD_CHANGE_COST = 5;
+const CHORD_CHANGE_COST = 3;
 const FRAMES_PER_YIELD = 512;
 
 /** Consecutive frames of one chord. */

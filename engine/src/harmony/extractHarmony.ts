@@ -2,9 +2,11 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
-import { computeMean, findMaxIndex } from '../math/statistics';
+import { computeSum } from '../math/statistics';
+import type { ChordSegment } from '../result/schemas';
 import type { Signal } from '../signal/signal';
-import { decodeChords } from './decodeChords';
+import { decodeChords, type ChordRun } from './decodeChords';
+import { estimateKey } from './estimateKey';
 import { findProgression } from './findProgression';
 import type { HarmonyFeatures } from './harmonyFeatures';
 import {
@@ -13,52 +15,109 @@ import {
   formatNumeral,
   getTriad,
   NO_CHORD,
-  TRIAD_COUNT,
+  NO_TRIAD_CLASS,
+  type Triad,
 } from './notation';
 import { FRAME_DURATION_MS } from './parameters';
 import { transcribe } from './transcribe';
 import { computeTunedSpectrum } from './tunedSpectrum';
 
+/** A track is accompanied when it has chords for this share of its time, or for this long. */
+const MIN_CHORD_FRACTION = 0.3;
+const SUFFICIENT_CHORD_DURATION_MS = 30_000;
+const MIN_TONAL_PROBABILITY = 0.5;
+
+const NO_HARMONY: HarmonyFeatures = {
+  key: null,
+  keyConfidence: 0,
+  chords: [],
+  progression: [],
+  tuningSemitones: 0,
+  activations: new Uint8Array(),
+  activationStartMs: 0,
+};
+
 export async function extractHarmony(
   signal: Signal,
   context: AnalysisContext,
 ): Promise<HarmonyFeatures> {
-  const { levels, tuningSemitones } = await computeTunedSpectrum(
+  const { levels, startMs, tuningSemitones } = await computeTunedSpectrum(
     signal,
-    scopeProgress(context, 0, 0.5),
+    scopeProgress(context, 0, 0.4),
   );
-  const { activations, chordLogProbabilities, keyLogProbabilities } =
-    await transcribe(levels, scopeProgress(context, 0.5, 1));
-  const runs = await decodeChords(chordLogProbabilities, context);
-  const keyScores = keyLogProbabilities[0].map((_, index) =>
-    computeMean(keyLogProbabilities.map(chunk => chunk[index])),
+  const transcription = await transcribe(
+    levels,
+    scopeProgress(context, 0.4, 1),
   );
-  const key = getTriad(findMaxIndex(keyScores));
-  const hasChords =
-    key !== null && runs.some(run => run.classIndex < TRIAD_COUNT);
-  return {
-    key: key && formatKey(key),
-    keyConfidence: key ? Math.exp(Math.max(...keyScores)) : 0,
-    chords: hasChords
-      ? runs.map(run => {
-          const triad = getTriad(run.classIndex);
-          return {
-            startMs: Math.max(
-              0,
-              Math.round((run.startFrame - 0.5) * FRAME_DURATION_MS),
-            ),
-            chord: triad ? formatChord(triad, key) : NO_CHORD,
-          };
-        })
-      : [],
-    progression: hasChords
-      ? findProgression(runs).map(triad => ({
-          chord: formatChord(triad, key),
-          numeral: formatNumeral(triad, key),
-        }))
-      : [],
+  const runs = await decodeChords(transcription.chordLogProbabilities, context);
+  const { key, confidence, tonalProbability } = estimateKey(transcription);
+
+  const unaccompanied: HarmonyFeatures = {
+    ...NO_HARMONY,
+    key: formatKey(key),
+    keyConfidence: confidence,
     tuningSemitones,
-    activations,
-    activationStartMs: 0,
+    activations: transcription.activations,
+    activationStartMs: startMs,
   };
+  if (!isAccompanied(runs)) {
+    return tonalProbability >= MIN_TONAL_PROBABILITY
+      ? unaccompanied
+      : NO_HARMONY;
+  }
+  await context.yieldIfNeeded();
+  return {
+    ...unaccompanied,
+    chords: listChordSegments(runs, key, startMs, signal.durationMs),
+    progression: findProgression(runs).map(chord => ({
+      chord: formatChord(chord, key),
+      numeral: formatNumeral(chord, key),
+    })),
+  };
+}
+
+function isAccompanied(runs: readonly ChordRun[]): boolean {
+  const chordDurationMs = getDurationMs(
+    runs.filter(run => run.classIndex !== NO_TRIAD_CLASS),
+  );
+  return (
+    chordDurationMs >=
+    Math.min(
+      MIN_CHORD_FRACTION * getDurationMs(runs),
+      SUFFICIENT_CHORD_DURATION_MS,
+    )
+  );
+}
+
+function getDurationMs(runs: readonly ChordRun[]): number {
+  return computeSum(runs.map(run => run.frameCount)) * FRAME_DURATION_MS;
+}
+
+/** Covers the whole track: the silence before `firstFrameMs` and after the last run has no chord. */
+function listChordSegments(
+  runs: readonly ChordRun[],
+  key: Triad,
+  firstFrameMs: number,
+  trackDurationMs: number,
+): ChordSegment[] {
+  const runsStartMs = firstFrameMs - FRAME_DURATION_MS / 2;
+  return [
+    { startMs: 0, chord: NO_CHORD },
+    ...runs.map(({ startFrame, classIndex }) => ({
+      startMs: Math.max(
+        0,
+        Math.round(runsStartMs + startFrame * FRAME_DURATION_MS),
+      ),
+      chord:
+        classIndex === NO_TRIAD_CLASS
+          ? NO_CHORD
+          : formatChord(getTriad(classIndex), key),
+    })),
+    { startMs: Math.ceil(firstFrameMs + getDurationMs(runs)), chord: NO_CHORD },
+  ]
+    .filter(
+      (segment, index, all) =>
+        segment.startMs < (all[index + 1]?.startMs ?? trackDurationMs),
+    )
+    .filter((segment, index, all) => segment.chord !== all[index - 1]?.chord);
 }

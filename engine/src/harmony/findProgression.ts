@@ -1,9 +1,11 @@
 import { computeSum } from '../math/statistics';
 import type { ChordRun } from './decodeChords';
-import { getTriad, TRIAD_COUNT, type Triad } from './notation';
+import { getTriad, NO_TRIAD_CLASS, type Triad } from './notation';
 
 const PROGRESSION_LENGTH = 4;
-/** A rotation of the main loop that is heard earlier replaces it if it covers this share of its time. */
+/** A sequence that starts earlier is preferred if it covers this share of the most heard one's time. */
+const MIN_COVERAGE = 0.85;
+/** The same share for a rotation of the most heard sequence, since a loop is first heard from its start. */
 const MIN_ROTATION_COVERAGE = 0.6;
 
 interface Candidate {
@@ -20,18 +22,21 @@ export function findProgression(runs: readonly ChordRun[]): Triad[] {
   );
   const maxCoverage = Math.max(...coverages);
   const mostHeard = candidates[coverages.indexOf(maxCoverage)];
-  const [firstHeard] = candidates.filter(
-    (candidate, index) =>
-      coverages[index] >= MIN_ROTATION_COVERAGE * maxCoverage &&
-      isRotation(candidate.classIndices, mostHeard.classIndices),
-  );
-  return firstHeard.classIndices.map(getTriad).filter(triad => triad !== null);
+  const [firstHeard] = candidates.filter(({ classIndices }, index) => {
+    const minCoverage = isRotation(classIndices, mostHeard.classIndices)
+      ? MIN_ROTATION_COVERAGE
+      : MIN_COVERAGE;
+    return coverages[index] >= minCoverage * maxCoverage;
+  });
+  return firstHeard.classIndices.map(getTriad);
 }
 
 /** Drops runs without a chord, and joins the equal chords that then meet. */
 function joinChordRuns(runs: readonly ChordRun[]): ChordRun[] {
   const joined: ChordRun[] = [];
-  for (const run of runs.filter(({ classIndex }) => classIndex < TRIAD_COUNT)) {
+  for (const run of runs.filter(
+    ({ classIndex }) => classIndex !== NO_TRIAD_CLASS,
+  )) {
     const previous = joined[joined.length - 1];
     if (previous?.classIndex === run.classIndex) {
       joined[joined.length - 1] = {

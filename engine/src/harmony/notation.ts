@@ -10,6 +10,8 @@ export interface Triad {
 export const NO_CHORD = 'N';
 /** The model's classes are the major triads, the minor triads and then "none". */
 export const TRIAD_COUNT = 2 * PITCH_CLASS_COUNT;
+export const NO_TRIAD_CLASS = TRIAD_COUNT;
+export const CLASS_COUNT = TRIAD_COUNT + 1;
 
 const SHARP_NAMES = 'C C# D D# E F F# G G# A A# B'.split(' ');
 const FLAT_NAMES = 'C Db D Eb E F Gb G Ab A Bb B'.split(' ');
@@ -20,14 +22,12 @@ const MINOR_KEY_NUMERALS = 'I bII II III #III IV bV V VI #VI VII #VII'.split(
   ' ',
 );
 
-/** Returns null for the class "none". */
-export function getTriad(classIndex: number): Triad | null {
-  return classIndex < TRIAD_COUNT
-    ? {
-        root: classIndex % PITCH_CLASS_COUNT,
-        isMinor: classIndex >= PITCH_CLASS_COUNT,
-      }
-    : null;
+/** `classIndex` must be below `TRIAD_COUNT`. */
+export function getTriad(classIndex: number): Triad {
+  return {
+    root: classIndex % PITCH_CLASS_COUNT,
+    isMinor: classIndex >= PITCH_CLASS_COUNT,
+  };
 }
 
 export function getPitchClass(semitones: number): number {

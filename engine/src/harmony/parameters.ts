@@ -5,7 +5,7 @@ import { HALF_SAMPLE_RATE_HZ } from '../signal/signal';
 export const SPECTRUM_FRAMING: Framing = {
   windowSizeSamples: 4096,
   hopSizeSamples: 2048,
-  chunkFrameCount: 32,
+  chunkFrameCount: 36,
   marginFrameCount: 0,
 };
 export const FRAME_DURATION_MS =
@@ -31,9 +31,15 @@ export const ACTIVATION_CHANNELS = [
   'lead',
   'notes',
 ] as const;
+export type ActivationChannel = (typeof ACTIVATION_CHANNELS)[number];
 export const ACTIVATION_SIZE = ACTIVATION_CHANNELS.length * PITCH_CLASS_COUNT;
 
 /** Rows of the alignment matrix that one run of `harmony_alignment` computes. */
 export const ALIGNMENT_ROW_COUNT = 32;
 /** Frames of activations in one frame of the harmony alignment: 557 ms. */
-export const CHROMA_POOL_SIZE = 3;
+export const CHROMA_HOP_FRAMES = 3;
+
+/** Returns the index of pitch class C of `channel` within a frame of activations. */
+export function getChannelOffset(channel: ActivationChannel): number {
+  return ACTIVATION_CHANNELS.indexOf(channel) * PITCH_CLASS_COUNT;
+}

@@ -1,9 +1,8 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import type { Tensor } from '../inference/inferenceRuntime';
-import { TRIAD_COUNT } from './notation';
+import { CLASS_COUNT } from './notation';
 import { ACTIVATION_SIZE, TUNED_BIN_COUNT } from './parameters';
 
-const CLASS_COUNT = TRIAD_COUNT + 1;
 const MAX_CHUNK_FRAME_COUNT = 256;
 /** The radius of the network's receptive field. */
 const MARGIN_FRAME_COUNT = 16;

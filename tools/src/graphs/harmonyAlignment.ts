@@ -58,7 +58,7 @@ export function buildAlignmentGraph(graph: GraphBuilder): void {
   );
 }
 
-/** Returns each inner product minus `threshold`, as `[row, transposition, column]`. */
+/** Returns `(cosine - threshold)` times both vectors' lengths, as `[row, transposition, column]`. */
 function addCellGains(graph: GraphBuilder): Value {
   const rowVectors = graph.addInput('rowVectors', 'float32', [
     ALIGNMENT_ROW_COUNT,
@@ -76,10 +76,17 @@ function addCellGains(graph: GraphBuilder): Value {
     graph.addNode('Gather', [rowVectors, rotations], { axis: 1 }),
     graph.addNode('Transpose', [columnVectors]),
   ]);
-  return graph.addNode('Sub', [
-    similarities,
-    graph.addInput('threshold', 'float32', [1]),
+  const [rowNorms, columnNorms] = [rowVectors, columnVectors].map(vectors =>
+    graph.addNode('ReduceL2', [vectors], { axes: [1], keepdims: 0 }),
+  );
+  const thresholds = graph.addNode('Mul', [
+    graph.addNode('Unsqueeze', [rowNorms, [1, 2]]),
+    graph.addNode('Mul', [
+      columnNorms,
+      graph.addInput('threshold', 'float32', [1]),
+    ]),
   ]);
+  return graph.addNode('Sub', [similarities, thresholds]);
 }
 
 function splitRows(

@@ -11,9 +11,9 @@ import { addMagnitudeSpectrum, addSamplesInput } from './spectrum';
 
 const DFT_SIZE = SPECTRUM_FRAMING.windowSizeSamples;
 const DFT_BIN_WIDTH_HZ = HALF_SAMPLE_RATE_HZ / DFT_SIZE;
-const DFT_BIN_COUNT = Math.ceil(
-  getFrequencyHz(UNTUNED_BIN_COUNT) / DFT_BIN_WIDTH_HZ,
-);
+const DFT_BIN_COUNT = Math.ceil(getDftPosition(UNTUNED_BIN_COUNT)) + 1;
+/** The filterbank is applied in bands, which skips most of its zeros. */
+const BAND_BIN_COUNT = 32;
 /** Levels are stored in steps of 0.5 dB, with full scale at 255. */
 const LEVEL_STEPS_PER_NEPER = 40 / Math.LN10;
 /** Below this MIDI pitch the DFT is too coarse to show the tuning. */
@@ -23,13 +23,15 @@ function getPitch(bin: number): number {
   return LOWEST_PITCH + (bin - 2) / BINS_PER_SEMITONE;
 }
 
-function getFrequencyHz(bin: number): number {
-  return 440 * 2 ** ((getPitch(bin) - 69) / 12);
+/** Returns the fractional DFT bin at the centre of `bin`. */
+function getDftPosition(bin: number): number {
+  return (440 * 2 ** ((getPitch(bin) - 69) / 12)) / DFT_BIN_WIDTH_HZ;
 }
 
 /**
- * samples → `levels` `[frame, UNTUNED_BIN_COUNT]` on a logarithmic frequency axis, and
- * `tuningPhasors` `[frame, 2]`, whose angle makes one turn per semitone of detuning.
+ * samples → `levels` `[frame, UNTUNED_BIN_COUNT]` on a logarithmic frequency axis,
+ * `peakMagnitudes` `[frame]`, and `tuningPhasors` `[frame, 2]`, whose angle makes
+ * one turn per semitone of detuning.
  */
 export function buildSpectrumGraph(graph: GraphBuilder): void {
   const dftMagnitudes = addMagnitudeSpectrum(
@@ -38,22 +40,12 @@ export function buildSpectrumGraph(graph: GraphBuilder): void {
     SPECTRUM_FRAMING,
     { dftSize: DFT_SIZE, binCount: DFT_BIN_COUNT },
   );
-  const triangularFilters = graph.addConstant(
-    [UNTUNED_BIN_COUNT, DFT_BIN_COUNT],
-    (bin, dftBin) => {
-      const centreHz = getFrequencyHz(bin);
-      const radiusHz = Math.max(
-        DFT_BIN_WIDTH_HZ,
-        getFrequencyHz(bin + 1) - centreHz,
-      );
-      return Math.max(
-        0,
-        1 - Math.abs(dftBin * DFT_BIN_WIDTH_HZ - centreHz) / radiusHz,
-      );
-    },
+  const bands = Array.from(
+    { length: Math.ceil(UNTUNED_BIN_COUNT / BAND_BIN_COUNT) },
+    (_, band) => addFilterBand(graph, dftMagnitudes, band * BAND_BIN_COUNT),
   );
   const magnitudes = graph.addNode('Transpose', [
-    graph.addNode('MatMul', [triangularFilters, dftMagnitudes]),
+    graph.addNode('Concat', bands, { axis: 0 }),
   ]);
   const nepers = graph.addNode('Log', [
     graph.addNode('Add', [magnitudes, 1e-9]),
@@ -63,7 +55,34 @@ export function buildSpectrumGraph(graph: GraphBuilder): void {
     255,
   ]);
   graph.addOutput('levels', graph.addNode('Clip', [levels, 0, 255]), 'uint8');
+  graph.addOutput(
+    'peakMagnitudes',
+    graph.addNode('ReduceMax', [magnitudes], { axes: [1] }),
+  );
   graph.addOutput('tuningPhasors', addTuningPhasors(graph, magnitudes));
+}
+
+/** Applies the triangular filters from `firstBin` on to the DFT bins that they cover. */
+function addFilterBand(
+  graph: GraphBuilder,
+  dftMagnitudes: Value,
+  firstBin: number,
+): Value {
+  const endBin = Math.min(firstBin + BAND_BIN_COUNT, UNTUNED_BIN_COUNT);
+  const firstDftBin = Math.floor(getDftPosition(firstBin - 1));
+  const endDftBin = Math.ceil(getDftPosition(endBin)) + 1;
+  const filters = graph.addConstant(
+    [endBin - firstBin, endDftBin - firstDftBin],
+    (row, column) => {
+      const centre = getDftPosition(firstBin + row);
+      const radius = Math.max(1, getDftPosition(firstBin + row + 1) - centre);
+      return Math.max(0, 1 - Math.abs(firstDftBin + column - centre) / radius);
+    },
+  );
+  return graph.addNode('MatMul', [
+    filters,
+    graph.addNode('Slice', [dftMagnitudes, [firstDftBin], [endDftBin]]),
+  ]);
 }
 
 function addTuningPhasors(graph: GraphBuilder, magnitudes: Value): Value {

@@ -1,0 +1,106 @@
+import { clamp, computeMean, findMaxIndex } from '../math/statistics';
+import type { PassageSpan } from '../result/dimensionMatch';
+import type { HarmonyFeatures } from './harmonyFeatures';
+import { ACTIVATION_SIZE, FRAME_DURATION_MS } from './parameters';
+import { refineAnchor, type Anchor } from './refineAnchor';
+import type { PathCell } from './tracePaths';
+import type { TrackSequence } from './trackSequence';
+
+/** A passage is played at one speed, so its path may leave a straight line by only this many cells. */
+const MAX_DRIFT_CELLS = 2;
+/** Each end of a passage is synchronised over at most this many cells. */
+const MAX_ANCHOR_CELL_COUNT = 24;
+
+/** Returns the best part of `path` that has a constant speed ratio, timed finely enough for an overlay. */
+export function locatePassage(
+  a: TrackSequence,
+  b: TrackSequence,
+  path: readonly PathCell[],
+  transposition: number,
+): PassageSpan {
+  const cells = findStraightSection(path);
+  const cellCount = Math.min(
+    MAX_ANCHOR_CELL_COUNT,
+    Math.floor(cells.length / 2),
+  );
+  const [roughFirst, roughLast] = [
+    cells.slice(0, cellCount),
+    cells.slice(-cellCount),
+  ].map(part => getCentre(part, a.hopFrames));
+  const search = {
+    a: a.features.activations,
+    b: b.features.activations,
+    transposition,
+    slope: getSlope(roughFirst, roughLast),
+    frameCount: cellCount * a.hopFrames,
+  };
+  const [first, last] = [roughFirst, roughLast].map(anchor =>
+    refineAnchor(anchor, search),
+  );
+  const slope = getSlope(first, last);
+
+  function mapToB(frameA: number): number {
+    return first.frameB + (frameA - first.frameA) * slope;
+  }
+  function mapToA(frameB: number): number {
+    return first.frameA + (frameB - first.frameB) / slope;
+  }
+  const frameCountB = b.features.activations.length / ACTIVATION_SIZE;
+  const startFrameA = Math.max(cells[0].row * a.hopFrames, mapToA(0));
+  const endFrameA = Math.min(
+    (cells[cells.length - 1].row + 1) * a.hopFrames - 1,
+    mapToA(frameCountB - 1),
+  );
+  return {
+    aStartMs: getTimeMs(a.features, startFrameA),
+    aEndMs: getTimeMs(a.features, endFrameA),
+    bStartMs: getTimeMs(b.features, mapToB(startFrameA)),
+    bEndMs: getTimeMs(b.features, mapToB(endFrameA)),
+    pitchShiftSemitones:
+      transposition + b.features.tuningSemitones - a.features.tuningSemitones,
+    speedRatio: 1 / slope,
+  };
+}
+
+/** Splits `path` where it is furthest from a straight line (Douglas and Peucker, 1973) and keeps the best part. */
+function findStraightSection(path: readonly PathCell[]): readonly PathCell[] {
+  const [start, end] = [path[0], path[path.length - 1]];
+  const slope = (end.column - start.column) / (end.row - start.row);
+  const drifts = path.map(cell =>
+    Math.abs(cell.column - start.column - slope * (cell.row - start.row)),
+  );
+  const splitIndex = findMaxIndex(drifts);
+  if (drifts[splitIndex] <= MAX_DRIFT_CELLS) {
+    return path;
+  }
+  const parts = [path.slice(0, splitIndex + 1), path.slice(splitIndex)].map(
+    findStraightSection,
+  );
+  return parts[
+    findMaxIndex(parts.map(part => part[part.length - 1].score - part[0].score))
+  ];
+}
+
+function getCentre(cells: readonly PathCell[], hopFrames: number): Anchor {
+  return {
+    frameA: (computeMean(cells.map(cell => cell.row)) + 0.5) * hopFrames - 0.5,
+    frameB:
+      (computeMean(cells.map(cell => cell.column)) + 0.5) * hopFrames - 0.5,
+  };
+}
+
+/** Returns frames of B per frame of A, within the range that the alignment's steps allow. */
+function getSlope(first: Anchor, last: Anchor): number {
+  return clamp(
+    (last.frameB - first.frameB) / (last.frameA - first.frameA),
+    0.5,
+    2,
+  );
+}
+
+function getTimeMs(
+  { activationStartMs }: HarmonyFeatures,
+  frame: number,
+): number {
+  return activationStartMs + frame * FRAME_DURATION_MS;
+}

@@ -1,0 +1,22 @@
+import type { Calibration } from '../calibration/scoreMatch';
+import chanceModel from './chanceModel.json';
+
+/** Stricter than the weighted dimensions, because this value can set the whole score. */
+export const OTHER_VERSION_CALIBRATION: Calibration = {
+  chanceModel,
+  significanceCurve: [
+    [-0.4, 0],
+    [0, 6],
+    [0.55, 22],
+    [1.2, 49],
+    [1.8, 72],
+    [2.8, 88],
+    [5, 97],
+  ],
+  identityCurve: [
+    [0.75, 0],
+    [0.87, 90],
+    [0.98, 100],
+  ],
+  minPassageSimilarity: 50,
+};

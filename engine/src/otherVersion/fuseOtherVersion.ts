@@ -1,0 +1,8 @@
+import type { DimensionMatch } from '../result/dimensionMatch';
+
+export function fuseOtherVersion(
+  modelMatch: DimensionMatch,
+  melodyMatch: DimensionMatch | null,
+): DimensionMatch {
+  return modelMatch;
+}

@@ -1,0 +1,104 @@
+import type { GraphBuilder, Value } from './graphBuilder';
+
+const TRACK_MEAN_WEIGHT = 0.9;
+/** A vector much shorter than this, such as that of silence, is not scaled up to unit length. */
+const NORM_FLOOR = 0.07;
+/** Loops of about 2 to 15 s count as repetition. */
+const MIN_LAG_FRAMES = 4;
+const MAX_LAG_FRAMES = 24;
+const REPETITION_RADIUS_FRAMES = 7;
+/** The weight of a frame falls from 1 to `REPEATED_WEIGHT` between these similarities to its past. */
+const NOVEL_SIMILARITY = 0.35;
+const REPEATED_SIMILARITY = 0.8;
+const REPEATED_WEIGHT = 0.15;
+
+/**
+ * `vectors` `[frame, element]` → `weightedVectors` and their `totalWeight`. The squared
+ * length of a weighted vector, at most 1, says how much a match of that frame is worth.
+ *
+ * Subtracting the track's mean makes a shared key count for little, and shortening
+ * the vectors that repeat the last few bars does the same for a shared loop.
+ */
+export function buildWeightingGraph(graph: GraphBuilder): void {
+  const centred = subtractTrackMean(
+    graph,
+    graph.addInput('vectors', 'float32', ['frame', 'element']),
+  );
+  const squaredNorms = graph.addNode('ReduceSumSquare', [centred], {
+    axes: [1],
+  });
+  const directions = graph.addNode('Div', [
+    centred,
+    graph.addNode('Sqrt', [
+      graph.addNode('Add', [squaredNorms, NORM_FLOOR ** 2]),
+    ]),
+  ]);
+
+  const slope =
+    (REPEATED_WEIGHT - 1) / (REPEATED_SIMILARITY - NOVEL_SIMILARITY);
+  const excess = graph.addNode('Sub', [
+    addRepetition(graph, directions),
+    NOVEL_SIMILARITY,
+  ]);
+  const weights = graph.addNode('Clip', [
+    graph.addNode('Add', [graph.addNode('Mul', [excess, slope]), 1]),
+    REPEATED_WEIGHT,
+    1,
+  ]);
+  const weighted = graph.addNode('Mul', [
+    directions,
+    graph.addNode('Sqrt', [weights]),
+  ]);
+  graph.addOutput('weightedVectors', weighted);
+  graph.addOutput('totalWeight', graph.addNode('ReduceSumSquare', [weighted]));
+}
+
+/** A vector shorter than the mean loses proportionally less of it, so that silence stays zero. */
+function subtractTrackMean(graph: GraphBuilder, vectors: Value): Value {
+  const mean = graph.addNode('Mul', [
+    graph.addNode('ReduceMean', [vectors], { axes: [0] }),
+    TRACK_MEAN_WEIGHT,
+  ]);
+  const [norms, meanNorm] = [vectors, mean].map(value =>
+    graph.addNode('ReduceL2', [value], { axes: [1] }),
+  );
+  const shares = graph.addNode('Min', [
+    graph.addNode('Div', [norms, graph.addNode('Add', [meanNorm, 1e-6])]),
+    1,
+  ]);
+  return graph.addNode('Sub', [vectors, graph.addNode('Mul', [mean, shares])]);
+}
+
+/** Returns `[frame, 1]`: the mean similarity of the surrounding frames to those at the best lag before. */
+function addRepetition(graph: GraphBuilder, directions: Value): Value {
+  const padded = graph.addNode('Pad', [directions, [MAX_LAG_FRAMES, 0, 0, 0]]);
+  const similaritiesByLag = Array.from(
+    { length: MAX_LAG_FRAMES - MIN_LAG_FRAMES + 1 },
+    (_, index) => {
+      const lag = MIN_LAG_FRAMES + index;
+      const delayed = graph.addNode('Slice', [
+        padded,
+        [MAX_LAG_FRAMES - lag],
+        [-lag],
+      ]);
+      return graph.addNode('ReduceSum', [
+        graph.addNode('Mul', [directions, delayed]),
+        [1],
+      ]);
+    },
+  );
+  const similarities = graph.addNode('Concat', similaritiesByLag, { axis: 1 });
+  const smoothed = graph.addNode(
+    'AveragePool',
+    [graph.addNode('Unsqueeze', [similarities, [0, 1]])],
+    {
+      kernel_shape: [2 * REPETITION_RADIUS_FRAMES + 1, 1],
+      pads: [REPETITION_RADIUS_FRAMES, 0, REPETITION_RADIUS_FRAMES, 0],
+    },
+  );
+  return graph.addNode(
+    'ReduceMax',
+    [graph.addNode('Squeeze', [smoothed, [0, 1]])],
+    { axes: [1] },
+  );
+}

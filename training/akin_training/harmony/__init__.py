@@ -1,0 +1,1 @@
+"""The transcriber of chords, key, bass and lead pitch classes."""

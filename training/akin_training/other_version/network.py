@@ -1,0 +1,96 @@
+"""The cover-song model: from the transcriber's activations to embeddings."""
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from akin_training.harmony.layers import PitchConvolution, ResidualBlock, create_frame_norm
+from akin_training.harmony.network import ACTIVATION_CHANNEL_COUNT
+
+SEGMENT_HOP_FRAMES = 4
+
+_FINE_CHANNEL_COUNT = 24
+_CHANNEL_COUNT = 32
+_SEGMENT_CHANNEL_COUNT = 16
+_PATTERN_COUNT = 96
+_WINDOW_EMBEDDING_SIZE = 128
+_WINDOW_SEGMENT_COUNT = 27
+_WINDOW_HOP_SEGMENTS = 6
+# Lets a track of 7 s fill one window.
+_WINDOW_PADDING_SEGMENTS = 9
+_TRACK_MEAN_WEIGHT = 0.7
+
+
+class _JoinFramePairs(nn.Module):
+    """Halves the frame rate and doubles the channels."""
+
+    def forward(self, features: Tensor) -> Tensor:
+        return torch.cat((features[:, :-1:2], features[:, 1::2]), dim=3)
+
+
+class CoverNetwork(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.trunk = nn.Sequential(
+            _JoinFramePairs(),
+            PitchConvolution(2 * ACTIVATION_CHANNEL_COUNT, _FINE_CHANNEL_COUNT),
+            ResidualBlock(_FINE_CHANNEL_COUNT, 1),
+            _JoinFramePairs(),
+            nn.Linear(2 * _FINE_CHANNEL_COUNT, _CHANNEL_COUNT),
+            ResidualBlock(_CHANNEL_COUNT, 1),
+            ResidualBlock(_CHANNEL_COUNT, 1),
+            create_frame_norm(_CHANNEL_COUNT),
+        )
+        self.segment_head = nn.Linear(_CHANNEL_COUNT, _SEGMENT_CHANNEL_COUNT, bias=False)
+        self.pattern_head = nn.Sequential(
+            ResidualBlock(_CHANNEL_COUNT, 2), nn.Linear(_CHANNEL_COUNT, _PATTERN_COUNT), nn.ReLU()
+        )
+        self.window_layers = nn.Sequential(
+            create_frame_norm(_PATTERN_COUNT), nn.Linear(_PATTERN_COUNT, 256), nn.ReLU()
+        )
+        self.window_head = nn.Linear(256, _WINDOW_EMBEDDING_SIZE)
+        self.window_norm = nn.BatchNorm1d(_WINDOW_EMBEDDING_SIZE, affine=False, momentum=0.02)
+
+    def forward(self, activations: Tensor) -> tuple[Tensor, Tensor]:
+        """Map `[batch, frame, 60]` (0 to 255) to segment embeddings and pattern strengths.
+
+        Both are `[batch, segment, pitch class, channel]`.
+        """
+        channels = activations.reshape(*activations.shape[:2], ACTIVATION_CHANNEL_COUNT, 12)
+        features = self.trunk(channels.transpose(2, 3) / 50)
+        segments = self.segment_head(features).float()
+        # Audio without pitch is equal in all pitch classes, so its embedding is short.
+        centred = segments - segments.mean(dim=2, keepdim=True)
+        return _normalise_segments(centred, norm_floor=1), self.pattern_head(features)
+
+    def embed_windows(self, mean_patterns: Tensor) -> Tensor:
+        """Map `[window, pitch class, channel]` to unit vectors that ignore transposition."""
+        pooled = self.window_layers(mean_patterns).amax(dim=1)
+        return functional.normalize(self.window_norm(self.window_head(pooled).float()), dim=1)
+
+
+class CoverModel(nn.Module):
+    """The interface that engine/src/otherVersion/embedTrack.ts calls."""
+
+    def __init__(self, network: CoverNetwork) -> None:
+        super().__init__()
+        self.network = network
+
+    def forward(self, activations: Tensor) -> tuple[Tensor, Tensor]:
+        segments, patterns = self.network(activations[None].float())
+        centred = segments - _TRACK_MEAN_WEIGHT * segments.mean(dim=1, keepdim=True)
+        mean_patterns = functional.avg_pool1d(
+            patterns[0].permute(1, 2, 0),
+            _WINDOW_SEGMENT_COUNT,
+            _WINDOW_HOP_SEGMENTS,
+            _WINDOW_PADDING_SEGMENTS,
+            count_include_pad=False,
+        )
+        return (
+            _normalise_segments(centred, norm_floor=0.1)[0].transpose(1, 2).flatten(1),
+            self.network.embed_windows(mean_patterns.permute(2, 0, 1)),
+        )
+
+
+def _normalise_segments(segments: Tensor, norm_floor: float) -> Tensor:
+    return segments / (segments.square().sum(dim=(2, 3), keepdim=True) + norm_floor).sqrt()

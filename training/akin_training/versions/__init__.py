@@ -1,0 +1,1 @@
+"""Generated works, each recorded in two versions, for the harmony and other-version models."""
