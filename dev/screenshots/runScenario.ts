@@ -39,18 +39,23 @@ export async function runScenario(
     message => message.type() === 'error' && console.error(message.text()),
   );
 
+  async function loadPage(): Promise<void> {
+    await page.goto(pageUrl);
+    await page.waitForFunction(() => 'akin' in window);
+  }
+
   try {
     await emulatePhone(page, session, LARGE_PHONE);
     // tsx wraps named functions in `__name`, also those that `page.evaluate` sends to the page.
     await page.addInitScript('window.__name = target => target');
     await page.addInitScript(cacheMediaQueryResults);
-    await page.goto(pageUrl);
-    await page.waitForFunction(() => 'akin' in window);
+    await loadPage();
     await scenario.run({
       page,
       seedComparison: seed =>
         page.evaluate(value => window.akin.seedComparison(value), seed),
       launchApp: () => page.evaluate(() => window.akin.launchApp()),
+      closeApp: loadPage,
       pressButton: name =>
         page.getByRole('button', { name, exact: true }).last().click(),
       waitForText: text =>

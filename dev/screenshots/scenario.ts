@@ -8,6 +8,8 @@ export interface ScenarioContext {
   /** Stores a comparison of the example pair. Call it before `launchApp`. */
   seedComparison(seed: ComparisonSeed): Promise<SeededComparison>;
   launchApp(): Promise<void>;
+  /** Reloads the page, which keeps stored data and resets the capabilities. */
+  closeApp(): Promise<void>;
   /** Presses the last visible button whose whole accessible name is `name`. */
   pressButton(name: string | RegExp): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;

@@ -2,6 +2,8 @@ import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import {
   createContext,
   use,
+  useEffect,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -24,6 +26,8 @@ const APPEARANCES = {
   },
 } as const;
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
 const IsInRowContext = createContext(false);
 
 interface ButtonProps {
@@ -36,6 +40,8 @@ interface ButtonProps {
   readonly disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   readonly isBusy?: boolean;
+  /** For a button that appears where another was pressed, and must not receive the rest of a double tap. */
+  readonly ignoresEarlyPress?: boolean;
   /** Defaults to `label`. */
   readonly accessibilityLabel?: string;
 }
@@ -48,6 +54,7 @@ export function Button({
   icon,
   disabled = false,
   isBusy = false,
+  ignoresEarlyPress = false,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -56,11 +63,21 @@ export function Button({
   const { fill, border, text } =
     APPEARANCES[variant][disabled ? 'disabled' : 'enabled'];
 
+  const [isEarly, setIsEarly] = useState(ignoresEarlyPress);
+
+  useEffect(() => {
+    if (!isEarly) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsEarly(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isEarly]);
+
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled || isBusy || isEarly}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -65,21 +65,25 @@ export function Screen({
             <View
               style={[styles.doubleRule, { borderColor: colors.foreground }]}
             />
-            {footerNote ? (
-              <Text
-                variant="caption"
-                color="textSecondary"
-                align="center"
-                maxFontSizeMultiplier={1.4}
-              >
-                {footerNote}
-              </Text>
-            ) : null}
+            {footerNote ? <FooterNote text={footerNote} /> : null}
             {footer}
           </View>
         )}
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+export function FooterNote({ text }: { readonly text: string }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={1.4}
+    >
+      {text}
+    </Text>
   );
 }
 

@@ -10,6 +10,7 @@ import { PageTitle } from '../components/PageTitle';
 import { Screen } from '../components/Screen';
 import { describeError } from '../features/errors/describeError';
 import { CoverCheckToggle } from '../features/newComparison/CoverCheckToggle';
+import { LeaveConfirmation } from '../features/newComparison/LeaveConfirmation';
 import { useNewComparison } from '../features/newComparison/useNewComparison';
 import { SongSlot } from '../features/songSlot/SongSlot';
 import { SPACING } from '../theme';
@@ -59,6 +60,7 @@ export function NewComparisonScreen({
         <SongSlot slot="B" initialTrackId={route.params?.trackBId} />
         <CoverCheckToggle value={coverCheck} onValueChange={setCoverCheck} />
       </View>
+      <LeaveConfirmation />
     </Screen>
   );
 }

@@ -139,7 +139,7 @@ export function createStorageCleaner(
       dependentRepositories.push(repository);
     },
     registerNewTrack(trackId) {
-      retainCounts.set(trackId, 0);
+      retainCounts.set(trackId, retainCounts.get(trackId) ?? 0);
     },
     retainRecord,
     releaseRecord,

@@ -21,7 +21,11 @@ export type SlotContent =
       readonly fileName: string | null;
       readonly errorCode: ErrorCode;
     }
-  | { readonly status: 'filled'; readonly trackId: string };
+  | {
+      readonly status: 'filled';
+      readonly trackId: string;
+      readonly isRecentSong?: boolean;
+    };
 
 export const slotContentState = atomFamily<SlotContent, SlotName>({
   key: 'slotContent',
@@ -32,4 +36,14 @@ export const slotContentState = atomFamily<SlotContent, SlotName>({
 export function useSlotTrack(slot: SlotName): Loaded<Track> {
   const content = useRecoilValue(slotContentState(slot));
   return useTrack(content.status === 'filled' ? content.trackId : null);
+}
+
+export function useHasUnsavedRecording(slot: SlotName): boolean {
+  const content = useRecoilValue(slotContentState(slot));
+  const track = useSlotTrack(slot);
+  return (
+    track?.source === 'mic' &&
+    content.status === 'filled' &&
+    !content.isRecentSong
+  );
 }

@@ -81,12 +81,14 @@ function RunningAnalysis({
         <Button
           variant="secondary"
           label="Cancel"
+          ignoresEarlyPress
           onPress={() => void comparisonService.cancelComparison(comparison.id)}
         />
       }
     >
       <View style={{ gap, paddingTop: gap / 2 }}>
         <ProgressWaveforms
+          accessibilityLabel="Whole analysis"
           tracks={tracks}
           fraction={getOverallFraction(run.progress, comparison.coverCheck)}
         />
@@ -114,6 +116,7 @@ function CancelledAnalysis({ comparison }: ComparisonWithTracks): ReactElement {
           <Button
             variant="secondary"
             label="Change songs"
+            ignoresEarlyPress
             onPress={() =>
               navigation.dispatch(
                 StackActions.replace('NewComparison', { trackAId, trackBId }),
@@ -122,6 +125,7 @@ function CancelledAnalysis({ comparison }: ComparisonWithTracks): ReactElement {
           />
           <Button
             label="Start again"
+            ignoresEarlyPress
             onPress={() => comparisonService.retryComparison(comparison)}
           />
         </ButtonRow>

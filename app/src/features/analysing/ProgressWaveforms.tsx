@@ -9,12 +9,14 @@ import { TIMING, useIsSmallScreen } from '../../theme';
 interface ProgressWaveformsProps {
   readonly tracks: readonly Track[];
   readonly fraction: number;
+  readonly accessibilityLabel: string;
 }
 
-/** Both waveforms as one progress bar. */
+/** The waveforms of `tracks` as one progress bar. */
 export function ProgressWaveforms({
   tracks,
   fraction,
+  accessibilityLabel,
 }: ProgressWaveformsProps): ReactElement {
   const height = useIsSmallScreen() ? 28 : 88;
   const playhead = useDerivedValue(() => withTiming(fraction, TIMING.slow));
@@ -23,7 +25,7 @@ export function ProgressWaveforms({
     <View
       accessible
       role="progressbar"
-      aria-label="Whole analysis"
+      aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(100 * fraction)}

@@ -29,7 +29,11 @@ export function useNewComparison(): NewComparison {
         trackBId: trackB.id,
         coverCheck,
       });
-      navigation.dispatch(StackActions.replace('Analysing', { comparisonId }));
+      if (navigation.isFocused()) {
+        navigation.dispatch(
+          StackActions.replace('Analysing', { comparisonId }),
+        );
+      }
     }
   });
 

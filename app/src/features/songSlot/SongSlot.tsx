@@ -1,5 +1,5 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
@@ -8,12 +8,14 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import {
   slotContentState,
+  useHasUnsavedRecording,
   useSlotTrack,
   type SlotName,
 } from '../../state/songSlots';
 import { useRetainedTrack } from '../../state/tracks';
 import { LINE_WIDTH, SPACING, useColors } from '../../theme';
 import { describeError } from '../errors/describeError';
+import { DiscardRecordingSheet } from './DiscardRecordingSheet';
 import { getSlotLabel } from './slotLabels';
 import { ImportProgress, SlotTrack } from './SlotTrack';
 import { SourceButtons } from './SourceButtons';
@@ -33,6 +35,8 @@ export function SongSlot({
   const content = useRecoilValue(slotContentState(slot));
   const track = useSlotTrack(slot);
   const { setTrack, clearSlot } = useSongSlot(slot);
+  const hasUnsavedRecording = useHasUnsavedRecording(slot);
+  const [isConfirming, setIsConfirming] = useState(false);
   const isVacant = content.status === 'empty' || content.status === 'failed';
   const abortImport =
     content.status === 'importing' ? content.abortImport : undefined;
@@ -77,10 +81,17 @@ export function SongSlot({
           <IconButton
             icon={faXmark}
             accessibilityLabel={`Remove ${getSlotLabel(slot)}`}
-            onPress={clearSlot}
+            onPress={
+              hasUnsavedRecording ? () => setIsConfirming(true) : clearSlot
+            }
           />
         </View>
       )}
+      <DiscardRecordingSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onDiscard={clearSlot}
+      />
     </View>
   );
 }

@@ -51,6 +51,25 @@ it('shows the result of a finished stage while the next one runs', async () => {
   expect(screen.getByLabelText('Decode: 0:12 and 0:11')).toBeOnTheScreen();
 });
 
+it('ignores the second tap of a double tap, which lands on the next button', async () => {
+  await startSuspendedAnalysis();
+  const cancelButton = await screen.findByRole('button', {
+    name: 'Cancel',
+    disabled: false,
+  });
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'],
+  });
+
+  await fireEventAsync.press(cancelButton);
+  await fireEventAsync.press(
+    screen.getByRole('button', { name: 'Start again' }),
+  );
+  jest.useRealTimers();
+
+  expect(screen.getByText('Comparison cancelled')).toBeOnTheScreen();
+});
+
 it('cancels without waiting for the decoder', async () => {
   await startSuspendedAnalysis();
 
