@@ -48,7 +48,7 @@ it('acceptance check 11: Delete my data empties Home, signs out and deletes the 
   const user = await server.signIn();
   await user.buyProduct('pack10');
   const phone = await createConnectedPhone(server, user);
-  await storeComparison(phone);
+  const { trackA } = await storeComparison(phone);
   await renderApp(phone);
   await screen.findByText('Paper Lanterns');
 
@@ -63,5 +63,6 @@ it('acceptance check 11: Delete my data empties Home, signs out and deletes the 
   expect(await screen.findByText('0 checks')).toBeOnTheScreen();
   expect(await phone.tokenStore.getToken()).toBeNull();
   expect(await phone.keyValueStore.getAllKeys()).toEqual([]);
+  expect(await phone.fileStore.hasFile(trackA.localUri)).toBe(false);
   expect(await dumpDatabase(server.database)).not.toContain(user.userId);
 });

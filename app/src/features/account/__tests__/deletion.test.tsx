@@ -102,9 +102,9 @@ describe('offline', () => {
 
     await relaunchApp(phone);
 
-    await waitFor(async () =>
-      expect(await phone.tokenStore.getToken()).toBeNull(),
-    );
-    expect(await hasAccount()).toBe(false);
+    await waitFor(async () => {
+      expect(await phone.tokenStore.getToken()).toBeNull();
+      expect(await hasAccount()).toBe(false);
+    });
   });
 });
