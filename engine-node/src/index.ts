@@ -1,3 +1,5 @@
+export { analyseFile, type FileRejection } from './analyseFile';
+export { exitWithError, resolveArgumentPath } from './commandLine';
 export { decodeAudioFile, probeAudioFile } from './decodeAudioFile';
 export { getInputArguments, runFfmpegProgram } from './ffmpeg';
 export {

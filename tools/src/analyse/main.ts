@@ -1,7 +1,7 @@
 import { getTrackProfile, type TrackFeatures } from '@akin/engine';
+import { exitWithError, resolveArgumentPath } from '@akin/engine-node';
 import { program } from 'commander';
 
-import { exitWithError, resolveArgumentPath } from '../commandLine';
 import { createFilePool } from '../createFilePool';
 import { printJsonLines } from '../printJsonLines';
 

@@ -3,8 +3,7 @@ import {
   type ComparisonResult,
   type DimensionScore,
 } from '@akin/engine';
-
-import type { FileRejection } from '../fileTasks';
+import type { FileRejection } from '@akin/engine-node';
 
 /** The fields of one JSON line. Track profiles belong to `analyse`, and evidence to the app. */
 export function describeOutcome(

@@ -1,10 +1,13 @@
 import path from 'node:path';
 
 import { formatReport } from '@akin/engine';
-import { readCsvFile } from '@akin/engine-node';
+import {
+  exitWithError,
+  readCsvFile,
+  resolveArgumentPath,
+} from '@akin/engine-node';
 import { program } from 'commander';
 
-import { exitWithError, resolveArgumentPath } from '../commandLine';
 import { printJsonLines } from '../printJsonLines';
 import { describeOutcome } from './describeOutcome';
 import { PairComparer, type FilePair } from './pairComparer';

@@ -1,7 +1,7 @@
 import type { ComparisonResult, TrackFeatures } from '@akin/engine';
+import type { FileRejection } from '@akin/engine-node';
 
 import { createFilePool, type FilePool } from '../createFilePool';
-import type { FileRejection } from '../fileTasks';
 
 /** Absolute paths of A and B. */
 export type FilePair = readonly [string, string];

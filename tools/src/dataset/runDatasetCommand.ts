@@ -1,6 +1,6 @@
+import { exitWithError, resolveArgumentPath } from '@akin/engine-node';
 import { Option, program } from 'commander';
 
-import { exitWithError, resolveArgumentPath } from '../commandLine';
 import { Dataset } from './dataset';
 
 interface DatasetCommand {
