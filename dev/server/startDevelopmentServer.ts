@@ -6,6 +6,7 @@ import {
   type MailSender,
 } from '@akin/server';
 
+import { openDevelopmentCatalogue } from './openDevelopmentCatalogue';
 import { startLocalServer, type LocalServer } from './startLocalServer';
 
 const consoleMailSender: MailSender = {
@@ -34,7 +35,10 @@ export async function startDevelopmentServer({
 
   const server = await startLocalServer(
     { DATABASE_URL: databaseUrl, PORT: String(port), LOG_LEVEL: 'warn' },
-    { mailSender: consoleMailSender },
+    {
+      mailSender: consoleMailSender,
+      catalogue: await openDevelopmentCatalogue(),
+    },
   );
   const worker = await startWorker(server.dependencies);
   console.log(`API: ${server.url} (sign-in codes are printed here)`);

@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import {
   connectDatabase,
   createLogger,
@@ -8,6 +12,7 @@ import {
 } from '@akin/server';
 
 import { createFakeStoreGateway } from './fakeStoreGateway';
+import { createFixedCatalogue } from './fixedCatalogue';
 
 /** Values of the required variables. `SMTP_URL` is never contacted. */
 export const LOCAL_VARIABLES = {
@@ -24,19 +29,25 @@ export interface LocalServer {
 }
 
 /**
- * Starts the real server on loopback with the fake store. `variables` are
- * environment variables and must include `DATABASE_URL`.
+ * Starts the real server on loopback with the fake store and the fixed catalogue.
+ * `variables` are environment variables and must include `DATABASE_URL`.
  */
 export async function startLocalServer(
   variables: Record<string, string>,
   overrides: Partial<Dependencies> & Pick<Dependencies, 'mailSender'>,
 ): Promise<LocalServer> {
-  const config = parseConfig({ ...LOCAL_VARIABLES, ...variables });
+  const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'akin-uploads-'));
+  const config = parseConfig({
+    ...LOCAL_VARIABLES,
+    UPLOAD_DIRECTORY: uploadDirectory,
+    ...variables,
+  });
   const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   const dependencies: Dependencies = {
     config,
     logger,
     database: connectDatabase(config.DATABASE_URL, logger),
+    catalogue: createFixedCatalogue(),
     storeGateway: createFakeStoreGateway(),
     ...overrides,
   };
@@ -47,7 +58,9 @@ export async function startLocalServer(
     dependencies,
     async close() {
       await server.close();
+      await dependencies.catalogue.close();
       await dependencies.database.destroy();
+      await rm(uploadDirectory, { recursive: true });
     },
   };
 }

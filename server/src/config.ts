@@ -1,5 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
@@ -25,8 +25,12 @@ const serviceAccountSchema = z.object({
   token_uri: z.url(),
 });
 
+const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
 export const serverVariablesSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_URL: databaseUrlSchema,
+  CATALOGUE_DATABASE_URL: databaseUrlSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   LOG_LEVEL: z
@@ -34,8 +38,13 @@ export const serverVariablesSchema = z.object({
     .default('info'),
   HASH_SECRET: z.string().min(32),
   TRUSTED_PROXIES: z.string().optional(),
-  CLIENT_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  CLIENT_CODES_PER_HOUR: z.coerce.number().int().positive().default(20),
+  CLIENT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
+  CLIENT_CODES_PER_HOUR: positiveIntegerSchema.default(20),
+  CLIENT_IDENTIFICATIONS_PER_MINUTE: positiveIntegerSchema.default(60),
+  UPLOAD_DIRECTORY: z.string().default('.cache/uploads'),
+  MAX_UPLOAD_BYTES: positiveIntegerSchema.default(1_500_000_000),
+  UPLOAD_TIMEOUT_SECONDS: positiveIntegerSchema.default(3600),
+  SEARCH_TIMEOUT_SECONDS: positiveIntegerSchema.default(180),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
   SUPPORT_EMAIL: z.email(),
@@ -94,6 +103,13 @@ function parseOptionalGroup<Schema extends z.ZodObject>(
     name => name in variables,
   );
   return isConfigured ? parseVariables(schema, variables) : null;
+}
+
+/** Adds the variables of `.env`, if it exists, to `process.env`. */
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) {
+    process.loadEnvFile('.env');
+  }
 }
 
 /** Validates environment variables. An empty variable counts as unset. */

@@ -8,6 +8,8 @@ import {
 
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
+import { catalogueRoutes } from './catalogue/catalogueRoutes';
+import { checkRoutes, uploadRoutes } from './checks/checkRoutes';
 import type { Dependencies } from './dependencies';
 import { closeConnectionsOnShutdown } from './http/closeConnectionsOnShutdown';
 import { handleError, handleUnknownRoute } from './http/errors';
@@ -27,6 +29,9 @@ const ROUTE_PLUGINS = [
   accountRoutes,
   purchaseRoutes,
   notificationRoutes,
+  catalogueRoutes,
+  checkRoutes,
+  uploadRoutes,
   deletionPageRoutes,
   legalPageRoutes,
 ];

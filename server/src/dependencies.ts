@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { Catalogue } from './catalogue/catalogue';
 import type { Config } from './config';
 import type { Database } from './database/schema';
 import type { MailSender } from './mail/mailSender';
@@ -10,6 +11,7 @@ export interface Dependencies {
   readonly config: Config;
   readonly logger: Logger;
   readonly database: Database;
+  readonly catalogue: Catalogue;
   readonly mailSender: MailSender;
   readonly storeGateway: StoreGateway;
 }

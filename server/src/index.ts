@@ -1,3 +1,4 @@
+export type { Catalogue, CatalogueMatch, Song } from './catalogue/catalogue';
 export { parseConfig, type Config } from './config';
 export { createServer } from './createServer';
 export { connectDatabase } from './database/connection';

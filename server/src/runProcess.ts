@@ -1,8 +1,14 @@
-import { existsSync } from 'node:fs';
-
 import closeWithGrace from 'close-with-grace';
 
-import { ConfigError, parseConfig, type Config } from './config';
+import { migrateCatalogue } from './catalogue/database/migrateCatalogue';
+import type { CatalogueSchema } from './catalogue/database/schema';
+import { createPostgresCatalogue } from './catalogue/postgresCatalogue';
+import {
+  ConfigError,
+  loadEnvironmentFile,
+  parseConfig,
+  type Config,
+} from './config';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import type { Dependencies } from './dependencies';
@@ -13,9 +19,7 @@ import { createStoreGateway } from './stores/createStoreGateway';
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 function loadConfigOrExit(): Config {
-  if (existsSync('.env')) {
-    process.loadEnvFile('.env');
-  }
+  loadEnvironmentFile();
   try {
     return parseConfig(process.env);
   } catch (error) {
@@ -37,14 +41,23 @@ export async function runProcess(
   const config = loadConfigOrExit();
   const logger = createLogger(config.LOG_LEVEL);
   try {
+    const catalogueDatabase = connectDatabase<CatalogueSchema>(
+      config.CATALOGUE_DATABASE_URL ?? config.DATABASE_URL,
+      logger,
+    );
     const dependencies: Dependencies = {
       config,
       logger,
       database: connectDatabase(config.DATABASE_URL, logger),
+      catalogue: createPostgresCatalogue(catalogueDatabase),
       mailSender: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
       storeGateway: createStoreGateway(config),
     };
     await migrateDatabase(dependencies);
+    // Accounts and purchases work without the catalogue.
+    await migrateCatalogue(catalogueDatabase).catch(error =>
+      logger.error({ err: error }, 'The catalogue is unavailable'),
+    );
     const stopService = await startService(dependencies);
 
     closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
@@ -52,6 +65,7 @@ export async function runProcess(
         logger.fatal({ err }, 'Unhandled error');
       }
       await stopService();
+      await dependencies.catalogue.close();
       await dependencies.database.destroy();
     });
   } catch (error) {

@@ -5,7 +5,8 @@ import { requireSession } from '../auth/requireSession';
 import type { RoutePlugin } from '../http/routePlugin';
 import { deleteAccount, getAccount } from './accounts';
 
-export const accountRoutes: RoutePlugin = async (server, { database }) => {
+export const accountRoutes: RoutePlugin = async (server, dependencies) => {
+  const { database } = dependencies;
   requireSession(server, database);
 
   server.get(
@@ -28,7 +29,7 @@ export const accountRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async (request, reply) => {
-      await deleteAccount(database, { id: request.accountId });
+      await deleteAccount(dependencies, { id: request.accountId });
       return reply.code(204).send();
     },
   );

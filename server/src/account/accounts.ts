@@ -2,7 +2,9 @@ import type { Account } from '@akin/protocol';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import { createInvalidSessionError } from '../auth/requireSession';
+import { deleteOrphanedUploadFiles } from '../checks/uploadFiles';
 import type { Database } from '../database/schema';
+import type { Dependencies } from '../dependencies';
 import { computeBalance, selectActivePurchases } from '../ledger/balance';
 
 export async function findOrCreateAccountId(
@@ -34,13 +36,14 @@ export async function getAccount(
   return { userId: accountId, email, ...computeBalance(purchases) };
 }
 
-/** Deletes the account, if it exists. Every table that refers to it cascades. */
+/** Deletes the account, if it exists, and its uploads. Every table that refers to it cascades. */
 export async function deleteAccount(
-  database: Database,
+  dependencies: Dependencies,
   filter: { id: string } | { email: string },
 ): Promise<void> {
-  await database
+  await dependencies.database
     .deleteFrom('accounts')
     .where(builder => builder.and(filter))
     .execute();
+  await deleteOrphanedUploadFiles(dependencies);
 }

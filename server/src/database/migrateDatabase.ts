@@ -4,10 +4,12 @@ import { Migrator, sql, type Migration } from 'kysely';
 import type { Dependencies } from '../dependencies';
 import { getQueueOptions } from '../jobs/queueOptions';
 import * as accounts from './migrations/001_accounts';
+import * as catalogueChecks from './migrations/002_catalogue_checks';
 
 /** Applied in the order of their keys. Never edit a released migration; add one. */
 const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
+  '002_catalogue_checks': catalogueChecks,
 };
 
 /** Brings Akin's tables and the job queue up to date, one instance at a time. */

@@ -1,5 +1,18 @@
-import type { PlanId, ProductId } from '@akin/protocol';
-import type { Generated, Kysely, Selectable, Transaction } from 'kysely';
+import type {
+  CatalogueCheck,
+  PlanId,
+  ProductId,
+  RefundReason,
+} from '@akin/protocol';
+import type {
+  Generated,
+  JSONColumnType,
+  Kysely,
+  Selectable,
+  Transaction,
+} from 'kysely';
+
+import type { CatalogueMatch } from '../catalogue/catalogue';
 
 interface AccountsTable {
   id: Generated<string>;
@@ -71,6 +84,19 @@ interface RedeemedTransactionsTable {
   transactionHash: Buffer;
 }
 
+interface CatalogueChecksTable {
+  id: Generated<string>;
+  accountId: string;
+  reservationId: string;
+  trackId: string;
+  status: CatalogueCheck['status'];
+  refundReason: RefundReason | null;
+  matches: JSONColumnType<CatalogueMatch[], undefined>;
+  /** When an unfinished check is refunded. Null once it is finished. */
+  expiresAt: Date | null;
+  createdAt: Generated<Date>;
+}
+
 /** Names are snake_case in PostgreSQL; `CamelCasePlugin` converts them. */
 export interface Schema {
   accounts: AccountsTable;
@@ -80,8 +106,10 @@ export interface Schema {
   purchases: PurchasesTable;
   ledgerEntries: LedgerEntriesTable;
   redeemedTransactions: RedeemedTransactionsTable;
+  catalogueChecks: CatalogueChecksTable;
 }
 
 export type Database = Kysely<Schema>;
 export type DatabaseTransaction = Transaction<Schema>;
 export type Purchase = Selectable<PurchasesTable>;
+export type Check = Selectable<CatalogueChecksTable>;

@@ -96,7 +96,7 @@ export const deletionPageRoutes: RoutePlugin = async (server, dependencies) => {
           return sendPage(reply, TITLE, renderCodeForm(email));
         }
         await consumeCode(dependencies, request, code);
-        await deleteAccount(dependencies.database, { email });
+        await deleteAccount(dependencies, { email });
         return sendPage(reply, 'Account deleted', CONFIRMATION_HTML);
       } catch (error) {
         const renderForm = code ? renderCodeForm : renderEmailForm;

@@ -1,0 +1,42 @@
+import { rankRecordings } from '@akin/engine/src/fingerprint';
+
+import type { SearchKeys } from '../analysisTasks';
+import { findNearestSongIds } from '../database/embeddings';
+import { findPostings } from '../database/postingLists';
+import type { CatalogueDatabase } from '../database/schema';
+import { getSongs, type StoredSong } from '../database/songs';
+
+const NEAREST_SONG_COUNT = 100;
+const MAX_FINGERPRINT_HIT_COUNT = 4;
+/** Lower than for naming, because the engine then verifies each hit. */
+const MIN_FINGERPRINT_MATCH_COUNT = 6;
+
+export interface Candidate extends StoredSong {
+  /** Where in the song the fingerprint matches, or null if it does not. */
+  readonly fingerprintHitMs: number | null;
+}
+
+/** Returns the songs with fingerprint hits, then those with the nearest segments. */
+export async function findCandidates(
+  database: CatalogueDatabase,
+  { embeddings, landmarks }: SearchKeys,
+): Promise<Candidate[]> {
+  const [nearestSongIds, postings] = await Promise.all([
+    findNearestSongIds(database, embeddings),
+    findPostings(database, landmarks),
+  ]);
+  const hitTimesMs = new Map(
+    rankRecordings(landmarks, postings)
+      .slice(0, MAX_FINGERPRINT_HIT_COUNT)
+      .filter(({ matchCount }) => matchCount >= MIN_FINGERPRINT_MATCH_COUNT)
+      .map(({ recordingId, timeMs }) => [recordingId, timeMs]),
+  );
+  const songs = await getSongs(database, [
+    ...hitTimesMs.keys(),
+    ...nearestSongIds.slice(0, NEAREST_SONG_COUNT),
+  ]);
+  return songs.map(song => ({
+    ...song,
+    fingerprintHitMs: hitTimesMs.get(song.id) ?? null,
+  }));
+}

@@ -1,0 +1,19 @@
+import { identifyRecording, type Landmark } from '@akin/engine/src/fingerprint';
+
+import { findPostings } from '../database/postingLists';
+import type { CatalogueDatabase } from '../database/schema';
+import { getSongs, type StoredSong } from '../database/songs';
+
+export async function identifySong(
+  database: CatalogueDatabase,
+  landmarks: readonly Landmark[],
+): Promise<StoredSong | null> {
+  const match = identifyRecording(
+    landmarks,
+    await findPostings(database, landmarks),
+  );
+  const [song = null] = match
+    ? await getSongs(database, [match.recordingId])
+    : [];
+  return song;
+}
