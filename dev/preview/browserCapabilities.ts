@@ -1,6 +1,7 @@
 import type { Capabilities } from '@akin/app/src/services/capabilities';
 
 import { createAccountStandIns } from './accountStandIns';
+import { createCatalogueStandIns } from './catalogueStandIns';
 import { createCoreStandIns } from './coreStandIns';
 import { createListeningStandIns } from './listeningStandIns';
 
@@ -9,5 +10,6 @@ export async function createBrowserCapabilities(): Promise<Capabilities> {
     ...(await createCoreStandIns()),
     ...createListeningStandIns(),
     ...createAccountStandIns(),
+    ...createCatalogueStandIns(),
   };
 }

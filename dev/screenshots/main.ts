@@ -5,6 +5,7 @@ import { serveBuiltPage } from '../preview/serveBuiltPage';
 import { runScenario } from './runScenario';
 import { accountScenarios } from './scenarios/account';
 import { analysingScenarios } from './scenarios/analysing';
+import { catalogueScenarios } from './scenarios/catalogue';
 import { homeScenarios } from './scenarios/home';
 import { listeningScenarios } from './scenarios/listening';
 import { newComparisonScenarios } from './scenarios/newComparison';
@@ -15,6 +16,7 @@ const SCENARIOS = [
   ...analysingScenarios,
   ...listeningScenarios,
   ...accountScenarios,
+  ...catalogueScenarios,
 ];
 
 /** Runs the scenarios whose name starts with one of `prefixes`, or all of them. */

@@ -1,3 +1,5 @@
+import { getSlotLabel } from '@akin/app/src/features/songSlot/slotLabels';
+import type { SlotName } from '@akin/app/src/state/songSlots';
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, type TestCapabilities } from './renderApp';
@@ -6,12 +8,12 @@ import { SONG_A_PATH, SONG_B_PATH } from './storedComparisons';
 /** On New comparison, picks a file and waits until the slot shows it. */
 export async function chooseSongFile(
   { filePicker }: TestCapabilities,
-  slot: 'A' | 'B',
+  slot: SlotName,
   filePath: string,
   title: string,
 ) {
   filePicker.queueFile(filePath, `${title}.wav`);
-  await pressButton(`Choose file for song ${slot}`);
+  await pressButton(`Choose file for ${getSlotLabel(slot)}`);
   await screen.findByRole('button', { name: `Play ${title}` });
 }
 

@@ -21,10 +21,11 @@ afterEach(() => networks.splice(0).forEach(network => network.close()));
 export async function createConnectedPhone(
   server: TestServer,
   user?: TestUser,
+  phone: TestCapabilities = createTestCapabilities(),
 ) {
   const network = await startNetworkProxy(server.url);
   networks.push(network);
-  const capabilities = createTestCapabilities({ apiBaseUrl: network.url });
+  const capabilities = { ...phone, apiBaseUrl: network.url };
   if (user) {
     await createServices(capabilities).sessionService.setSession({
       status: 'signed_in',

@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 
 import { createAccountDoubles } from './accountDoubles';
+import { createCatalogueDoubles } from './catalogueDoubles';
 import { createCoreDoubles } from './coreDoubles';
 import { createListeningDoubles } from './listeningDoubles';
 
@@ -23,6 +24,7 @@ export function createTestCapabilities<
       ...createCoreDoubles(),
       ...createListeningDoubles(),
       ...createAccountDoubles(),
+      ...createCatalogueDoubles(),
     },
     overrides,
   );

@@ -12,6 +12,7 @@ import { billing } from './billing';
 import { exampleAudio } from './exampleAudio';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
+import { fileTransfer } from './fileTransfer';
 import { inferenceRuntime } from './inferenceRuntime';
 import { keepAwake } from './keepAwake';
 import { keyValueStore } from './keyValueStore';
@@ -34,6 +35,7 @@ export const nativeAdapters: NativeAdapters = {
   exampleAudio,
   filePicker,
   fileStore,
+  fileTransfer,
   inferenceRuntime,
   keepAwake,
   keyValueStore,

@@ -13,6 +13,7 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { NewComparisonScreen } from '../screens/NewComparisonScreen';
 import { useColors } from '../theme';
 import { accountScreens } from './accountScreens';
+import { catalogueScreens } from './catalogueScreens';
 import { listeningScreens } from './listeningScreens';
 
 const RootStack = createNativeStackNavigator({
@@ -24,6 +25,7 @@ const RootStack = createNativeStackNavigator({
     Analysing: AnalysingScreen,
     ...listeningScreens,
     ...accountScreens,
+    ...catalogueScreens,
   },
 }).with(function StackWithMotionSetting({ Navigator }) {
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '../components/Button';
+import { Button, ButtonRow } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { HistoryList } from '../features/home/HistoryList';
 import { HomeHeader } from '../features/home/HomeHeader';
@@ -13,10 +13,17 @@ export function HomeScreen(): ReactElement {
       header={<HomeHeader />}
       isScrollable={false}
       footer={
-        <Button
-          label="New comparison"
-          onPress={() => navigation.navigate('NewComparison')}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Check one song"
+            onPress={() => navigation.navigate('CatalogueCheck')}
+          />
+          <Button
+            label="New comparison"
+            onPress={() => navigation.navigate('NewComparison')}
+          />
+        </ButtonRow>
       }
     >
       <HistoryList />

@@ -1,26 +1,10 @@
 import type { Account } from '@akin/protocol';
-import { atom, useRecoilValue, type RecoilState } from 'recoil';
+import { useRecoilValue } from 'recoil';
 
 import type { DeletionResult } from '../services/account/deletionService';
 import type { PurchaseActivity } from '../services/account/purchaseActivity';
 import type { SessionState } from '../services/account/sessionService';
-import type { Services } from '../services/createServices';
-import type { Observable } from '../services/observableValue';
-import { createServiceEffect } from './services';
-
-function createObservableAtom<Value>(
-  key: string,
-  selectObservable: (services: Services) => Observable<Value>,
-): RecoilState<Value> {
-  return atom({
-    key,
-    effects: [
-      createServiceEffect<Value>((services, setValue) =>
-        selectObservable(services).subscribe(setValue),
-      ),
-    ],
-  });
-}
+import { createObservableAtom } from './observableAtom';
 
 const sessionState = createObservableAtom(
   'session',

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getSlotLabel } from '@akin/app/src/features/songSlot/slotLabels';
+import type { SlotName } from '@akin/app/src/state/songSlots';
 import type { FileChooser } from 'playwright-core';
 
 import type { ScenarioContext } from '../scenario';
@@ -16,12 +18,12 @@ export function readExampleFile(side: 'a' | 'b', name: string): ChosenFile {
 
 export async function chooseFile(
   { page, pressButton }: ScenarioContext,
-  slot: 'A' | 'B',
+  slot: SlotName,
   file: ChosenFile,
 ): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    pressButton(`Choose file for song ${slot}`),
+    pressButton(`Choose file for ${getSlotLabel(slot)}`),
   ]);
   await chooser.setFiles(file);
 }

@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
+import { sortIdsNewestFirst } from '../../repositories/recordStore';
+import { useCheckIds } from '../../state/catalogue';
 import { useComparisonIds } from '../../state/comparisons';
 import { PAGE_MARGIN } from '../../theme';
+import { CheckRow } from './CheckRow';
 import { ComparisonRow } from './ComparisonRow';
 import { EmptyHistory } from './EmptyHistory';
 import { PlaceholderRow } from './HistoryRow';
 
-function renderRow({ item }: ListRenderItemInfo<string>): ReactElement {
-  return <ComparisonRow comparisonId={item} />;
-}
-
 /** Holds only ids. Each row loads its own records, so launch time does not depend on the row count. */
 export function HistoryList(): ReactElement {
   const comparisonIds = useComparisonIds();
+  const checkIds = useCheckIds();
 
-  if (!comparisonIds) {
+  if (!comparisonIds || !checkIds) {
     return (
       <View
         accessible
@@ -36,18 +31,23 @@ export function HistoryList(): ReactElement {
       </View>
     );
   }
-  if (comparisonIds.length === 0) {
+  const ids = sortIdsNewestFirst([...comparisonIds, ...checkIds]);
+  if (ids.length === 0) {
     return <EmptyHistory />;
   }
   return (
     <FlatList
-      data={comparisonIds}
+      data={ids}
       keyExtractor={id => id}
-      renderItem={renderRow}
-      windowSize={7}
-      ListHeaderComponent={
-        <SectionHeader title="Recent" count={comparisonIds.length} />
+      renderItem={({ item: id }) =>
+        checkIds.includes(id) ? (
+          <CheckRow checkId={id} />
+        ) : (
+          <ComparisonRow comparisonId={id} />
+        )
       }
+      windowSize={7}
+      ListHeaderComponent={<SectionHeader title="Recent" count={ids.length} />}
       contentContainerStyle={styles.content}
     />
   );

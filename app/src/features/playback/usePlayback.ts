@@ -18,6 +18,8 @@ export interface Playback {
   readonly isPlaying: boolean;
   /** Position in the file, from 0 to 1. */
   readonly progress: SharedValue<number>;
+  /** 0 until the file has started to play. */
+  readonly durationMs: number;
   readonly playFrom: (positionMs: number) => void;
   /** Pauses, or resumes from the paused position. */
   readonly togglePlayback: () => void;
@@ -27,6 +29,7 @@ export interface Playback {
 export function usePlayback(uri: string): Playback {
   const { playbackService } = useServices();
   const [status, setStatus] = useState<Playback['status']>('paused');
+  const [durationMs, setDurationMs] = useState(0);
   const progress = useSharedValue(0);
   const positionMsRef = useRef(0);
   const stopRef = useRef<() => void>(null);
@@ -49,11 +52,12 @@ export function usePlayback(uri: string): Playback {
       uri,
       startMs,
       onStart: () => setStatus('playing'),
-      onProgress({ positionMs, durationMs }) {
-        positionMsRef.current = positionMs;
+      onProgress(report) {
+        positionMsRef.current = report.positionMs;
+        setDurationMs(report.durationMs);
         progress.set(
           withTiming(
-            durationMs > 0 ? positionMs / durationMs : 0,
+            report.durationMs > 0 ? report.positionMs / report.durationMs : 0,
             PROGRESS_TIMING,
           ),
         );
@@ -74,6 +78,7 @@ export function usePlayback(uri: string): Playback {
     status,
     isPlaying,
     progress,
+    durationMs,
     playFrom,
     togglePlayback: () =>
       isPlaying ? stopRef.current?.() : playFrom(positionMsRef.current),

@@ -19,6 +19,7 @@ import { DeleteComparisonSheet } from '../home/DeleteComparisonSheet';
 import { ChordProgressions } from './ChordProgressions';
 import { DimensionList } from './DimensionList';
 import { DrumPatterns } from './DrumPatterns';
+import { GoFurther } from './GoFurther';
 import { MatchMap } from './MatchMap';
 import { PassageList } from './PassageList';
 import { Score } from './Score';
@@ -103,6 +104,7 @@ export function ResultsView({
           }
         />
         <DrumPatterns result={result} />
+        <GoFurther comparisonId={comparisonId} />
       </FadeIn>
       <DeleteComparisonSheet
         comparisonId={comparisonId}
