@@ -21,7 +21,7 @@ import type { DimensionMatch } from '@akin/engine/src/result/dimensionMatch';
 import { extractSharedAudio } from '@akin/engine/src/sharedAudio';
 import { prepareSignal } from '@akin/engine/src/signal/prepareSignal';
 
-export { analyseFile } from '@akin/engine-node/src/analyseFile';
+export { analyseFile } from '@akin/engine-node';
 
 /** What the catalogue stores. The shared-audio features are as large as the audio itself. */
 export type CompactFeatures = Omit<TrackFeatures, 'sharedAudio'>;

@@ -55,6 +55,13 @@ export class Dataset {
     );
   }
 
+  getTrackFeatures(clips: readonly Clip[]): Promise<TrackFeatures[]> {
+    const tasks = clips.map(clip =>
+      this.pool.runTask('extractAllGroups', clip),
+    );
+    return trackProgress('Extracting features', tasks);
+  }
+
   getMatches(
     dimension: Dimension,
     pairs: readonly ClipPair[],

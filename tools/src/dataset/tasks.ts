@@ -94,6 +94,14 @@ export function extractGroup({
   );
 }
 
+export async function extractAllGroups(clip: Clip): Promise<TrackFeatures> {
+  const features = {};
+  for (const group of Object.keys(EXTRACTORS) as FeatureGroup[]) {
+    Object.assign(features, await extractGroup({ group, clip }));
+  }
+  return features as TrackFeatures;
+}
+
 export async function matchPair({
   dimension,
   pair,

@@ -1,6 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { runDatasetCommand } from '../dataset/runDatasetCommand';
 import type { Metric } from './metrics';
+import { evaluateCatalogue } from './sections/catalogue';
 import { evaluateHarmony } from './sections/harmony';
 import { evaluateMelody } from './sections/melody';
 import { evaluateOtherVersion } from './sections/otherVersion';
@@ -19,6 +20,7 @@ const SECTIONS: Readonly<
   shared_audio: evaluateSharedAudio,
   other_version: evaluateOtherVersion,
   score: evaluateScore,
+  catalogue: evaluateCatalogue,
 };
 
 const NAME_COLUMN_WIDTH = 60;

@@ -1,5 +1,5 @@
 import { computeSum } from '@akin/engine/src/math/statistics';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { toSql } from 'pgvector';
 
 import type { CatalogueDatabase } from './schema';

@@ -1,7 +1,4 @@
-import {
-  exitWithError,
-  resolveArgumentPath,
-} from '@akin/engine-node/src/commandLine';
+import { exitWithError, resolveArgumentPath } from '@akin/engine-node';
 import { program } from 'commander';
 
 import {

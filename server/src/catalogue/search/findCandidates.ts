@@ -6,7 +6,7 @@ import { findPostings } from '../database/postingLists';
 import type { CatalogueDatabase } from '../database/schema';
 import { getSongs, type StoredSong } from '../database/songs';
 
-const NEAREST_SONG_COUNT = 100;
+export const NEAREST_SONG_COUNT = 100;
 const MAX_FINGERPRINT_HIT_COUNT = 4;
 /** Lower than for naming, because the engine then verifies each hit. */
 const MIN_FINGERPRINT_MATCH_COUNT = 6;

@@ -1,4 +1,4 @@
-import { exitWithError } from '@akin/engine-node/src/commandLine';
+import { exitWithError } from '@akin/engine-node';
 import { program } from 'commander';
 
 import {
