@@ -15,14 +15,14 @@ import {
   type StepGrid,
 } from './stepGrid';
 
-const WINDOW_STEP_COUNT = 16 * STEPS_PER_BEAT;
+const WINDOW_STEP_COUNT = 32 * STEPS_PER_BEAT;
 /** The hi-hat counts least, because a band-limited copy loses it. */
 const ONSET_WEIGHTS: Readonly<Record<OnsetKind, number>> = {
   kick: 1,
   snare: 1,
   hiHat: 0.2,
-  bassNote: 0.6,
-  note: 0.6,
+  bassNote: 0.8,
+  note: 1,
 };
 
 export interface RhythmAlignment {

@@ -12,8 +12,8 @@ export const RHYTHM_CALIBRATION: Calibration = {
     [2.2, 92],
   ],
   identityCurve: [
-    [0.7, 0],
-    [0.82, 90],
+    [0.52, 0],
+    [0.63, 90],
     [0.97, 100],
   ],
   minPassageSimilarity: 50,

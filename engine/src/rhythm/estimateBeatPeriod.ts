@@ -1,3 +1,4 @@
+import { evaluateCurve, type Curve } from '../math/curve';
 import { findMaxIndex } from '../math/statistics';
 import type { Peaks } from './pickPeaks';
 
@@ -7,9 +8,13 @@ const MIN_PERIOD_BINS = 26;
 const MAX_PERIOD_BINS = 120;
 /** Intervals within this distance of a period support it. */
 const TOLERANCE_BINS = 5;
-/** Listeners prefer to tap near 120 BPM. */
-const PREFERRED_PERIOD_MS = 500;
-const PREFERENCE_DEVIATION_OCTAVES = 1.5;
+/** Weight by BPM. It rises, because an even pulse is just as regular at half its tempo. */
+const TEMPO_WEIGHT_CURVE: Curve = [
+  [50, 0.7],
+  [70, 0.93],
+  [100, 0.97],
+  [200, 1],
+];
 
 export interface BeatPeriod {
   readonly periodMs: number;
@@ -28,13 +33,10 @@ export function estimateBeatPeriod(beatPeaks: Peaks): BeatPeriod {
         (sumAroundBin(histogram, bin) + sumAroundBin(histogram, 2 * bin)) / 2,
     });
   }
-  const scores = candidates.map(({ periodMs, regularity }) => {
-    const octaves = Math.log2(periodMs / PREFERRED_PERIOD_MS);
-    return (
-      regularity *
-      Math.exp(-0.5 * (octaves / PREFERENCE_DEVIATION_OCTAVES) ** 2)
-    );
-  });
+  const scores = candidates.map(
+    ({ periodMs, regularity }) =>
+      regularity * evaluateCurve(TEMPO_WEIGHT_CURVE, 60_000 / periodMs),
+  );
   return candidates[findMaxIndex(scores)];
 }
 

@@ -7,9 +7,12 @@ import { findDrumPattern } from './findDrumPattern';
 import { DRUMS, ONSET_KINDS, STEPS_PER_BEAT } from './parameters';
 import { pickPeaks, type Peaks } from './pickPeaks';
 import type { RhythmFeatures } from './rhythmFeatures';
-import { selectDrumOnsets } from './selectDrumOnsets';
+import { hasStrokeRun, selectDrumOnsets } from './selectDrumOnsets';
 import { trackBars } from './trackBars';
 import { trackBeats } from './trackBeats';
+
+/** A pattern tells the user that the track has drums, so it needs stronger evidence than onsets. */
+const MIN_PATTERN_RUN_STRENGTH = 0.8;
 
 export async function extractRhythm(
   signal: Signal,
@@ -39,9 +42,10 @@ function findMainPattern({
   beatGrid,
   beatsPerBar,
   downbeatIndices,
+  onsets,
   drumOnsets,
 }: Omit<RhythmFeatures, 'drumPattern'>): DrumPattern | null {
-  if (bpm === null) {
+  if (bpm === null || !hasStrokeRun(onsets, MIN_PATTERN_RUN_STRENGTH)) {
     return null;
   }
   const pattern = findDrumPattern(

@@ -22,6 +22,9 @@ export function findRhythmPassage(
   alignment: RhythmAlignment,
   scores: readonly number[],
 ): PassageSpan | null {
+  if (!a.drumPattern || !b.drumPattern) {
+    return null;
+  }
   const span = findBestSpan(alignment, scores);
   return hasSharedDistinctivePattern(getRhythmEvidence(a, b, span))
     ? span

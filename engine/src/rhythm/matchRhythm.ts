@@ -15,9 +15,9 @@ const TEMPO_WEIGHT_CURVE: Curve = [
   [0.3, 0.75],
 ];
 /** Energy per step, beyond the common patterns, at which a window counts half. */
-const HALF_WEIGHT_ENERGY = 0.02;
+const HALF_WEIGHT_ENERGY = 0.01;
 /** Share of the windows of A, best first, that decide the statistic. */
-const DECIDING_WINDOW_SHARE = 0.3;
+const DECIDING_WINDOW_SHARE = 0.4;
 
 /** Returns null unless both tracks have a steady beat. Drums are not required. */
 export async function matchRhythm(

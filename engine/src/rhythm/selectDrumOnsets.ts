@@ -3,8 +3,7 @@ import { DRUMS, type Drum } from './parameters';
 import type { Peaks } from './pickPeaks';
 
 const MIN_STRENGTHS = { kick: 0.5, snare: 0.3, hiHat: 0.4 };
-/** Plucked strings and consonants cause scattered strokes; a kit gives a run of certain ones. */
-const CERTAIN_STRENGTH = 0.7;
+const MIN_RUN_STRENGTH = 0.6;
 const RUN_STROKE_COUNT = 8;
 const MAX_RUN_DURATION_MS = 10_000;
 
@@ -12,12 +11,23 @@ const MAX_RUN_DURATION_MS = 10_000;
 export function selectDrumOnsets(
   onsets: Readonly<Record<Drum, Peaks>>,
 ): Record<Drum, number[]> {
-  const hasDrums = DRUMS.some(drum =>
-    hasStrokeRun(selectTimes(onsets[drum], CERTAIN_STRENGTH)),
-  );
+  const hasDrums = hasStrokeRun(onsets, MIN_RUN_STRENGTH);
   return createRecord(DRUMS, drum =>
     hasDrums ? selectTimes(onsets[drum], MIN_STRENGTHS[drum]) : [],
   );
+}
+
+/** Plucked strings and consonants cause scattered strokes, whereas a drum gives a run of them. */
+export function hasStrokeRun(
+  onsets: Readonly<Record<Drum, Peaks>>,
+  minStrength: number,
+): boolean {
+  return DRUMS.some(drum => {
+    const timesMs = selectTimes(onsets[drum], minStrength);
+    return timesMs
+      .slice(RUN_STROKE_COUNT - 1)
+      .some((endMs, index) => endMs - timesMs[index] <= MAX_RUN_DURATION_MS);
+  });
 }
 
 function selectTimes(
@@ -31,10 +41,4 @@ function selectTimes(
     }
   }
   return selectedMs;
-}
-
-function hasStrokeRun(timesMs: readonly number[]): boolean {
-  return timesMs
-    .slice(RUN_STROKE_COUNT - 1)
-    .some((endMs, index) => endMs - timesMs[index] <= MAX_RUN_DURATION_MS);
 }

@@ -14,7 +14,7 @@ const STEADY_INTERVAL_DEVIATION = 0.08;
 const MIN_OUTER_ACTIVATION = 0.2;
 const MIN_BEAT_COUNT = 8;
 /** Lowest product of regularity and beat activation that counts as a steady beat. */
-const MIN_CLARITY = 0.08;
+const MIN_CLARITY = 0.04;
 const YIELD_INTERVAL_FRAMES = 2048;
 
 export interface Beats {

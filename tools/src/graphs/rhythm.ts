@@ -37,6 +37,6 @@ function buildWindowMatchGraph(graph: GraphBuilder): void {
     strideRows: 2,
     trendPeriodRows: COMMON_PERIOD_STEPS,
     trendRadiusPeriods: 3,
-    trendShare: 0.8,
+    trendShare: 0.9,
   });
 }
