@@ -38,11 +38,7 @@ export function NewComparisonScreen({
       footer={
         <>
           {areTracksIdentical && (
-            <Notice
-              icon={faEquals}
-              title="These tracks are identical"
-              message="Both slots hold the same file."
-            />
+            <Notice icon={faEquals} title="These tracks are identical" />
           )}
           {start.errorCode && <Notice {...describeError(start.errorCode)} />}
           <Button

@@ -4,6 +4,7 @@ import {
   findScoreRing,
   suspendDecoding,
 } from '@akin/test/app/comparisonSteps';
+import { startRecording } from '@akin/test/app/listeningSteps';
 import {
   createTestCapabilities,
   pressButton,
@@ -196,4 +197,55 @@ it('remembers the other-version toggle after a relaunch', async () => {
   expect(
     await screen.findByRole('switch', { checked: true }),
   ).toBeOnTheScreen();
+});
+
+describe('with a new recording in slot B', () => {
+  async function keepRecording() {
+    const phone = await openNewComparison();
+    phone.audioRecorder.takePath = SONG_A_PATH;
+    await pressButton('Record song B');
+    await startRecording(phone, 12_000);
+    await pressButton('Stop');
+    await pressButton('Keep');
+    await screen.findByText('0:12 · Recording');
+    return phone;
+  }
+
+  it.each(['Back', 'Remove song B'])(
+    'keeps it when the user declines after %s',
+    async buttonName => {
+      await keepRecording();
+
+      await pressButton(buttonName);
+      await pressButton('Keep it');
+
+      expect(screen.getByText('0:12 · Recording')).toBeOnTheScreen();
+    },
+  );
+
+  it.each(['Back', 'Remove song B'])(
+    'deletes it when the user confirms after %s',
+    async buttonName => {
+      const phone = await keepRecording();
+
+      await pressButton(buttonName);
+      await pressButton('Discard');
+
+      await waitFor(async () =>
+        expect(await listStoredData(phone)).toEqual([]),
+      );
+    },
+  );
+
+  it('starts a comparison without a question', async () => {
+    const phone = await keepRecording();
+    await chooseSongFile(phone, 'A', SONG_A_PATH, 'Paper Lanterns');
+    suspendDecoding(phone);
+
+    await pressButton('Compare');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Analysing' }),
+    ).toBeOnTheScreen();
+  });
 });
