@@ -4,7 +4,7 @@ import which from 'which';
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Starts the headless Chromium on `PATH`, with software WebGL for Skia. */
-export function launchChromium(
+export async function launchChromium(
   extraArguments: readonly string[] = [],
 ): Promise<Browser> {
   const executablePath = PROGRAM_NAMES.map(name =>
