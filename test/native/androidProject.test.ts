@@ -38,3 +38,9 @@ it('starts the component that index.js registers', () => {
     readText(`${MAIN_DIRECTORY}/java/com/akin/app/MainActivity.kt`),
   ).toContain(`COMPONENT_NAME = "${name}"`);
 });
+
+it('uses a launch mode that keeps the payment sheet open in the background', () => {
+  expect(readText(`${MAIN_DIRECTORY}/AndroidManifest.xml`)).toContain(
+    'android:launchMode="singleTop"',
+  );
+});
