@@ -126,6 +126,27 @@ it('replaces the linked plan on an upgrade', async () => {
   expect(account).toMatchObject({ plan: 'studio', checkBalance: 150 });
 });
 
+it("grants an upgrade under a deleted account's id to the account that restored the plan", async () => {
+  const externalAccountIdentifiers = {
+    obfuscatedExternalAccountId: user.userId,
+  };
+  const { receipt } = playStore.addPlan('creator', {
+    externalAccountIdentifiers,
+  });
+  await user.submitReceipt(receipt);
+  await user.sendRequest('DELETE', '/account');
+  const newUser = await server.signIn();
+  await newUser.submitReceipt(receipt);
+  const upgrade = playStore.addPlan('studio', {
+    externalAccountIdentifiers,
+    linkedPurchaseToken: receipt.token,
+  });
+
+  const { account } = await newUser.submitReceipt(upgrade.receipt);
+
+  expect(account).toMatchObject({ plan: 'studio', checkBalance: 150 });
+});
+
 it('gives no second allowance for resubscribing within a period', async () => {
   const { receipt } = await startPlan('creator');
   const replacement = playStore.addPlan('creator', {
