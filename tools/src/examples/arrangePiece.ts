@@ -17,7 +17,7 @@ export interface Piece {
   readonly transposeSemitones: number;
   readonly sections: readonly Section[];
   /** General MIDI program of each part. */
-  readonly programs: Readonly<Record<PitchedPart, number>>;
+  readonly programs: Readonly<Record<PitchedPart | 'drumKit', number>>;
   /** One bar of 16 steps per drum, with `x` where it is struck. */
   readonly drums: Readonly<Record<keyof typeof DRUMS, string>>;
 }
@@ -87,11 +87,12 @@ export function arrangePiece(piece: Piece): Midi {
     track.addCC({ number: PAN_CONTROLLER, value: pan, time: 0 });
   });
   // The drums rest in the last bar.
-  addTrack(
+  const drumTrack = addTrack(
     writeDrums(piece.drums, chords.length * CHORD_BEATS - 4),
     DRUM_CHANNEL,
     0,
   );
+  drumTrack.instrument.number = piece.programs.drumKit;
   return midi;
 }
 

@@ -3,9 +3,9 @@ import { accessSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { resolveArgumentPath } from '@akin/engine-node';
 import { program } from 'commander';
 
-import { resolveArgumentPath } from '../commandLine';
 import { arrangePiece, type Piece } from './arrangePiece';
 import { PIECES_BY_OUTPUT_PATH } from './pieces';
 

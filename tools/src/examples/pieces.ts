@@ -50,8 +50,8 @@ export const PIECES_BY_OUTPUT_PATH: Readonly<Record<string, Piece>> = {
       TRADITIONAL_REFRAIN,
       TRADITIONAL_CADENCE,
     ],
-    // Flute, nylon guitar, slow strings, acoustic bass.
-    programs: { lead: 73, arpeggio: 24, pad: 49, bass: 32 },
+    // Fiddle, nylon guitar, slow strings, acoustic bass, jazz kit.
+    programs: { lead: 110, arpeggio: 24, pad: 49, bass: 32, drumKit: 32 },
     drums: {
       kick: 'x.......x.......',
       snare: '....x.......x...',
@@ -69,8 +69,8 @@ export const PIECES_BY_OUTPUT_PATH: Readonly<Record<string, Piece>> = {
       TRADITIONAL_REFRAIN,
       NEW_ENDING,
     ],
-    // Alto saxophone, electric piano, warm pad, fingered bass.
-    programs: { lead: 65, arpeggio: 4, pad: 89, bass: 33 },
+    // Alto saxophone, electric piano, warm pad, fingered bass, drum machine.
+    programs: { lead: 65, arpeggio: 4, pad: 89, bass: 33, drumKit: 25 },
     drums: {
       kick: 'x.....x.x.x.....',
       snare: '....x.......x...',
@@ -82,8 +82,8 @@ export const PIECES_BY_OUTPUT_PATH: Readonly<Record<string, Piece>> = {
     bpm: 96,
     transposeSemitones: 3,
     sections: [TRADITIONAL_VERSE, TRADITIONAL_REFRAIN, TRADITIONAL_CADENCE],
-    // Violin, piano, strings, cello.
-    programs: { lead: 40, arpeggio: 0, pad: 48, bass: 42 },
+    // Clarinet, piano, strings, cello.
+    programs: { lead: 71, arpeggio: 0, pad: 48, bass: 42, drumKit: 0 },
     drums: { kick: '', snare: '', hiHat: '' },
   },
 };
