@@ -3,46 +3,39 @@ import type {
   PitchShiftOptions,
 } from '@akin/app/src/services/capabilities/audioOutput';
 import { SAMPLE_RATE_HZ } from '@akin/engine';
-import { OfflineAudioContext } from 'node-web-audio-api';
+import { AudioBufferSourceNode, OfflineAudioContext } from 'node-web-audio-api';
 
 const RENDER_SECONDS = 4;
 
-interface StartedSource extends PitchShiftOptions {
-  offsetSeconds: number;
-  isStopped: boolean;
-}
-
 /**
- * A real Web Audio graph whose clock stays at 0 until `renderAudio`. Its sources
- * record their pitch and speed, but play unchanged. Like those of the phone, they
- * have a latency that depends on both.
+ * A real Web Audio graph whose clock stays at 0 until `renderAudio`. Its pitch
+ * shifters record their options, but play unchanged. Like those of the phone,
+ * they have a latency that depends on the options.
  */
 export function createOfflineAudioOutput() {
   let context: OfflineAudioContext;
-  const startedSources: StartedSource[] = [];
+  const playingSources = new Map<
+    AudioNode,
+    PitchShiftOptions & { offsetSeconds: number }
+  >();
 
-  const createPitchShiftSource: AudioSession['createPitchShiftSource'] = async (
-    buffer: AudioBuffer,
-    options,
-  ) => {
-    const source = context.createBufferSource();
-    source.buffer = buffer;
-    const latencySeconds =
-      (0.07 * 2 ** (options.detuneSemitones / 12)) / options.playbackRate;
-    const record = { ...options, offsetSeconds: 0, isStopped: false };
+  function createSource(options: PitchShiftOptions, latencySeconds: number) {
+    const node = new AudioBufferSourceNode(context);
     return {
+      buffer: null,
       latencySeconds,
-      connect: (destination: AudioNode) => source.connect(destination),
-      start(startTime, offsetSeconds) {
-        startedSources.push(Object.assign(record, { offsetSeconds }));
-        source.start(startTime + latencySeconds, offsetSeconds);
+      connect: (destination: AudioNode) => node.connect(destination),
+      start(startTime: number, offsetSeconds: number) {
+        playingSources.set(node, { ...options, offsetSeconds });
+        node.buffer = this.buffer;
+        node.start(startTime + latencySeconds, offsetSeconds);
       },
-      stop(stopTime) {
-        record.isStopped = true;
-        source.stop(stopTime);
+      stop(stopTime: number) {
+        playingSources.delete(node);
+        node.stop(stopTime);
       },
     };
-  };
+  }
 
   return {
     openSessionCount: 0,
@@ -54,28 +47,27 @@ export function createOfflineAudioOutput() {
       );
       this.openSessionCount++;
       return {
-        context,
-        createPitchShiftSource,
+        context: Object.assign(context, {
+          createBufferSource: () =>
+            createSource({ playbackRate: 1, detuneSemitones: 0 }, 0),
+        }),
+        async createPitchShiftSource(buffer, options) {
+          const latencySeconds =
+            (0.07 * 2 ** (options.detuneSemitones / 12)) / options.playbackRate;
+          return { ...createSource(options, latencySeconds), buffer };
+        },
         close: async () => {
           this.openSessionCount--;
         },
       };
     },
-    listPlayingSources: () =>
-      startedSources.filter(source => !source.isStopped),
-    /** Moves the clock without rendering. */
+    listPlayingSources: () => [...playingSources.values()],
+    /** Makes later commands schedule their events as if `timeSeconds` had passed. */
     setCurrentTime(timeSeconds: number) {
       Object.defineProperty(context, 'currentTime', {
         value: timeSeconds,
         configurable: true,
       });
-    },
-    /** Makes `renderAudio` pause at `timeSeconds` to run `action`. */
-    scheduleAction(timeSeconds: number, action: () => unknown) {
-      void context
-        .suspend(timeSeconds)
-        .then(action)
-        .then(() => context.resume());
     },
     /** Returns the first `RENDER_SECONDS` of the session. It can be called once. */
     renderAudio: async () =>

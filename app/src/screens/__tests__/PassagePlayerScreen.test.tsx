@@ -81,8 +81,9 @@ describe('controls', () => {
 
     await pressControl('radio', 'Hear B');
 
+    // The middle of B, plus the latency of its pitch shifter, during which A plays on.
     expect(audioOutput.listPlayingSources()).toMatchObject([
-      { ...MATCHED_TO_A, offsetSeconds: expect.closeTo(2, 1) },
+      { ...MATCHED_TO_A, offsetSeconds: expect.closeTo(2 + 0.06) },
     ]);
   });
 
@@ -186,6 +187,15 @@ describe('loading', () => {
     expect(await screen.findByText('Preparing audio')).toBeOnTheScreen();
   });
 
+  it('does not start when the app goes to the background meanwhile', async () => {
+    suspendDecoding(await openResults());
+    await pressButton(/^Play passage 1:/);
+
+    await changeAppState('background');
+
+    expect(screen.getByLabelText('Play passage')).toBeOnTheScreen();
+  });
+
   it('decodes nothing when the player is opened again', async () => {
     const { audioDecoder, audioOutput } = await openPassage();
     const decodeFile = jest.spyOn(audioDecoder, 'decodeFile');
@@ -223,6 +233,8 @@ describe('loading', () => {
 
     await pressButton('Play passage');
 
-    expect(audioOutput.listPlayingSources()).toHaveLength(1);
+    await waitFor(() =>
+      expect(audioOutput.listPlayingSources()).toHaveLength(1),
+    );
   });
 });

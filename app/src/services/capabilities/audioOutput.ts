@@ -5,11 +5,6 @@ export interface WebAudioParam {
   value: number;
   setValueAtTime(value: number, startTime: number): unknown;
   linearRampToValueAtTime(value: number, endTime: number): unknown;
-  setTargetAtTime(
-    target: number,
-    startTime: number,
-    timeConstant: number,
-  ): unknown;
 }
 
 export interface WebAudioNode {
@@ -25,10 +20,18 @@ export interface WebAudioBuffer {
   getChannelData(channelIndex: number): Float32Array;
 }
 
+/** A source starts once. */
+interface WebAudioSource {
+  connect(destination: WebAudioNode): unknown;
+  start(startTime: number, offsetSeconds: number): void;
+  stop(stopTime: number): void;
+}
+
 export interface WebAudioContext {
   readonly currentTime: number;
   readonly destination: WebAudioNode;
   createGain(): WebAudioGainNode;
+  createBufferSource(): WebAudioSource & { buffer: WebAudioBuffer | null };
   createBuffer(
     channelCount: number,
     sampleCount: number,
@@ -43,13 +46,10 @@ export interface PitchShiftOptions {
   readonly detuneSemitones: number;
 }
 
-/** A buffer source whose speed and pitch are independent. It starts once. */
-export interface PitchShiftSource {
+/** A buffer source whose speed and pitch are independent. */
+export interface PitchShiftSource extends WebAudioSource {
   /** Delay from `startTime` until the sample at `offsetSeconds` leaves the source. */
   readonly latencySeconds: number;
-  connect(destination: WebAudioNode): void;
-  start(startTime: number, offsetSeconds: number): void;
-  stop(stopTime: number): void;
 }
 
 export interface AudioSession {

@@ -4,7 +4,7 @@ import type { TimeSpan } from './excerpts';
 
 const BLOCK_SIZE_SAMPLES = SAMPLE_RATE_HZ;
 /** Holds ten stereo excerpts of the maximum duration with their margins. */
-export const MAX_BYTES_PER_TRACK = 69e6;
+const MAX_BYTES_PER_TRACK = 69e6;
 
 /** Parts of a track in blocks of one second, so that overlapping spans share their samples. */
 export interface AudioBlocks {
@@ -13,7 +13,17 @@ export interface AudioBlocks {
   readonly blocks: ReadonlyMap<number, readonly Float32Array[]>;
 }
 
-export function toSampleIndex(timeMs: number): number {
+export interface AudioSegment {
+  /** Position of the first sample within the span. */
+  readonly startIndex: number;
+  readonly channels: readonly Float32Array[];
+}
+
+export function countSamples({ startMs, endMs }: TimeSpan): number {
+  return toSampleIndex(endMs) - toSampleIndex(startMs);
+}
+
+function toSampleIndex(timeMs: number): number {
   return Math.round((timeMs * SAMPLE_RATE_HZ) / 1000);
 }
 
@@ -48,27 +58,22 @@ export function hasSpan({ blocks }: AudioBlocks, span: TimeSpan): boolean {
   return listBlockIndexes(span).every(index => blocks.has(index));
 }
 
-/** Returns `span` as `[channel][sample]`, with silence where it exceeds the track. */
-export function readSpan(
-  { blocks, channelCount }: AudioBlocks,
+/** Returns views of the samples of `span`. They leave out whatever exceeds the track. */
+export function listSegments(
+  { blocks }: AudioBlocks,
   span: TimeSpan,
-): Float32Array[] {
-  const startIndex = toSampleIndex(span.startMs);
-  const sampleCount = toSampleIndex(span.endMs) - startIndex;
-  const channels = Array.from(
-    { length: channelCount },
-    () => new Float32Array(sampleCount),
-  );
-  for (const blockIndex of listBlockIndexes(span)) {
-    const offset = blockIndex * BLOCK_SIZE_SAMPLES - startIndex;
-    blocks.get(blockIndex)?.forEach((samples, channelIndex) => {
-      channels[channelIndex].set(
+): AudioSegment[] {
+  const sampleCount = countSamples(span);
+  return listBlockIndexes(span).map(blockIndex => {
+    const offset =
+      blockIndex * BLOCK_SIZE_SAMPLES - toSampleIndex(span.startMs);
+    return {
+      startIndex: Math.max(0, offset),
+      channels: (blocks.get(blockIndex) ?? []).map(samples =>
         samples.subarray(Math.max(0, -offset), sampleCount - offset),
-        Math.max(0, offset),
-      );
-    });
-  }
-  return channels;
+      ),
+    };
+  });
 }
 
 function listBlockIndexes({ startMs, endMs }: TimeSpan): number[] {

@@ -1,5 +1,10 @@
-import { readSpan, toSampleIndex, type AudioBlocks } from './audioBlocks';
-import { addMargins, type TimeSpan } from './excerpts';
+import {
+  countSamples,
+  listSegments,
+  type AudioBlocks,
+  type AudioSegment,
+} from './audioBlocks';
+import { addMargins, sliceSpan, type TimeSpan } from './excerpts';
 
 const WAVEFORM_LENGTH = 128;
 /** An exponent above 1 keeps the beats of a dense mix visible. */
@@ -8,10 +13,11 @@ const WAVEFORM_CONTRAST = 1.5;
 const WAVEFORM_PROBE_COUNT = 97;
 const LOUDNESS_PROBE_COUNT = 4999;
 
-/** The audio of one side of an excerpt. */
+/** The audio of one side of an excerpt, at `SAMPLE_RATE_HZ`. */
 export interface Clip {
-  /** `[channel][sample]` at `SAMPLE_RATE_HZ`. */
-  readonly channels: readonly Float32Array[];
+  readonly channelCount: number;
+  readonly sampleCount: number;
+  readonly segments: readonly AudioSegment[];
   /** Amplitudes, where 1 is full scale. */
   readonly rmsLevel: number;
   readonly peakLevel: number;
@@ -20,51 +26,49 @@ export interface Clip {
 }
 
 export function createClip(blocks: AudioBlocks, span: TimeSpan): Clip {
-  const visibleSpan = addMargins(span);
-  const visibleChannels = readSpan(blocks, visibleSpan);
-  const offset = toSampleIndex(visibleSpan.startMs);
-  const channels = visibleChannels.map(samples =>
-    samples.subarray(
-      toSampleIndex(span.startMs) - offset,
-      toSampleIndex(span.endMs) - offset,
-    ),
-  );
   return {
-    channels,
-    ...estimateLevels(channels, LOUDNESS_PROBE_COUNT),
-    waveform: computeWaveform(visibleChannels),
+    channelCount: blocks.channelCount,
+    sampleCount: countSamples(span),
+    segments: listSegments(blocks, span),
+    ...estimateLevels(blocks, span, LOUDNESS_PROBE_COUNT),
+    waveform: computeWaveform(blocks, addMargins(span)),
   };
 }
 
-function computeWaveform(channels: readonly Float32Array[]): number[] {
-  const bucketSize = channels[0].length / WAVEFORM_LENGTH;
+function computeWaveform(blocks: AudioBlocks, span: TimeSpan): number[] {
   const levels = Array.from({ length: WAVEFORM_LENGTH }, (_, index) => {
-    const bucket = channels.map(samples =>
-      samples.subarray(index * bucketSize, (index + 1) * bucketSize),
+    const barSpan = sliceSpan(
+      span,
+      index / WAVEFORM_LENGTH,
+      (index + 1) / WAVEFORM_LENGTH,
     );
-    return estimateLevels(bucket, WAVEFORM_PROBE_COUNT).rmsLevel;
+    return estimateLevels(blocks, barSpan, WAVEFORM_PROBE_COUNT).rmsLevel;
   });
   const maxLevel = Math.max(...levels, Number.EPSILON);
   return levels.map(level => 100 * (level / maxLevel) ** WAVEFORM_CONTRAST);
 }
 
 function estimateLevels(
-  channels: readonly Float32Array[],
+  blocks: AudioBlocks,
+  span: TimeSpan,
   probeCount: number,
 ): Pick<Clip, 'rmsLevel' | 'peakLevel'> {
+  const stride = countSamples(span) / probeCount;
   let sumOfSquares = 0;
   let maxSquare = 0;
-  for (const samples of channels) {
-    const stride = samples.length / probeCount;
-    for (let probeIndex = 0; probeIndex < probeCount; probeIndex++) {
-      const sample = samples[(probeIndex * stride) | 0];
+  for (const samples of listSegments(blocks, span).flatMap(
+    ({ channels }) => channels,
+  )) {
+    const { length } = samples;
+    for (let position = 0; position < length; position += stride) {
+      const sample = samples[position | 0];
       const square = sample * sample;
       sumOfSquares += square;
       maxSquare = square > maxSquare ? square : maxSquare;
     }
   }
   return {
-    rmsLevel: Math.sqrt(sumOfSquares / (probeCount * channels.length)),
+    rmsLevel: Math.sqrt(sumOfSquares / (probeCount * blocks.channelCount)),
     peakLevel: Math.sqrt(maxSquare),
   };
 }

@@ -61,7 +61,7 @@ export function splitPassages(passages: readonly Passage[]): Excerpt[][] {
   });
 }
 
-function sliceSpan(
+export function sliceSpan(
   span: TimeSpan,
   startFraction: number,
   endFraction: number,

@@ -4,21 +4,20 @@ import type {
   AudioSession,
   PitchShiftOptions,
   PitchShiftSource,
-  WebAudioBuffer,
   WebAudioContext,
   WebAudioParam,
 } from '../capabilities/audioOutput';
 import type { Clip } from './clip';
+import { createSourceFactory } from './clipSources';
 import type { Pair, Side } from './sides';
 
 /** Time for scheduled events to reach the audio thread. */
 const SCHEDULING_LEAD_SECONDS = 0.01;
 const FADE_SECONDS = 0.01;
-const GAIN_TIME_CONSTANT_SECONDS = 0.008;
+/** Shorter than a display frame, so that the changes of a drag do not queue up. */
+const GAIN_RAMP_SECONDS = 0.005;
 /** Time for a released voice to fade and to leave the buffers of the device. */
 export const RELEASE_SECONDS = 0.1;
-/** A time stretcher drops its buffered output when its input ends, so the input ends in silence. */
-const PADDING_SAMPLES = SAMPLE_RATE_HZ;
 
 export interface Voice extends PitchShiftOptions {
   readonly side: Side;
@@ -54,6 +53,8 @@ interface ActiveVoice {
   readonly side: Side;
   readonly source: PitchShiftSource;
   readonly level: WebAudioParam;
+  /** The last value scheduled on `level`. */
+  gain: number;
   readonly release: WebAudioParam;
   readonly startProgress: number;
   readonly startTime: number;
@@ -62,21 +63,9 @@ interface ActiveVoice {
 
 export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
   const { context } = session;
-  const buffers = new WeakMap<Clip, WebAudioBuffer>();
+  const createSource = createSourceFactory(session);
   let activeVoices: ActiveVoice[] = [];
-
-  function createSource({
-    clip,
-    playbackRate,
-    detuneSemitones,
-  }: Voice): Promise<PitchShiftSource> {
-    const buffer = buffers.get(clip) ?? createPaddedBuffer(context, clip);
-    buffers.set(clip, buffer);
-    return session.createPitchShiftSource(buffer, {
-      playbackRate,
-      detuneSemitones,
-    });
-  }
+  let gainRampEndTime = 0;
 
   /** Returns the progress of the first voice at `time`. */
   function releaseVoices(time: number): number {
@@ -92,7 +81,9 @@ export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
 
   return {
     async playVoices(voices, requestedProgress) {
-      const sources = await Promise.all(voices.map(createSource));
+      const sources = await Promise.all(
+        voices.map(voice => createSource(voice.clip, voice)),
+      );
       const delaySeconds =
         SCHEDULING_LEAD_SECONDS +
         Math.max(...sources.map(source => source.latencySeconds));
@@ -110,12 +101,15 @@ export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
       return { startProgress, delayMs: 1000 * delaySeconds, durationsMs };
     },
     setGains(gains) {
-      for (const { level, side } of activeVoices) {
-        level.setTargetAtTime(
-          gains[side],
-          context.currentTime,
-          GAIN_TIME_CONSTANT_SECONDS,
-        );
+      const startTime = Math.max(
+        context.currentTime + SCHEDULING_LEAD_SECONDS,
+        gainRampEndTime,
+      );
+      gainRampEndTime = startTime + GAIN_RAMP_SECONDS;
+      for (const voice of activeVoices) {
+        voice.level.setValueAtTime(voice.gain, startTime);
+        voice.gain = gains[voice.side];
+        voice.level.linearRampToValueAtTime(voice.gain, gainRampEndTime);
       }
     },
     getRemainingMs: () =>
@@ -129,22 +123,6 @@ export function createMixer(session: Omit<AudioSession, 'close'>): Mixer {
   };
 }
 
-function createPaddedBuffer(
-  context: WebAudioContext,
-  { channels }: Clip,
-): WebAudioBuffer {
-  const buffer = context.createBuffer(
-    channels.length,
-    channels[0].length + PADDING_SAMPLES,
-    SAMPLE_RATE_HZ,
-  );
-  // On the phone, `copyToChannel` ignores the offset and length of a view.
-  channels.forEach((samples, index) =>
-    buffer.getChannelData(index).set(samples),
-  );
-  return buffer;
-}
-
 /** Connects source → envelope → release → level → destination, so that the voice is heard from `startTime`. */
 function startVoice(
   context: WebAudioContext,
@@ -153,7 +131,7 @@ function startVoice(
   startProgress: number,
   startTime: number,
 ): ActiveVoice {
-  const clipSeconds = clip.channels[0].length / SAMPLE_RATE_HZ;
+  const clipSeconds = clip.sampleCount / SAMPLE_RATE_HZ;
   const remainingSeconds = ((1 - startProgress) * clipSeconds) / playbackRate;
   const endTime = startTime + Math.max(remainingSeconds, 3 * FADE_SECONDS);
 
@@ -174,6 +152,7 @@ function startVoice(
     side,
     source,
     level: level.gain,
+    gain,
     release: release.gain,
     startProgress,
     startTime,

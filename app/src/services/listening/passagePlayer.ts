@@ -164,6 +164,7 @@ export function createPassagePlayer(
       if (getValue().clips) {
         applyState(null);
       } else {
+        transport.openDevice();
         void loadClips();
       }
     },

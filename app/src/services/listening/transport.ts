@@ -27,6 +27,8 @@ interface TransportListener {
  * `progress` of null keeps the current position.
  */
 export interface Transport {
+  /** Opens the audio device ahead of `playVoices`. Interruptions are reported from then on. */
+  openDevice(): void;
   playVoices(voices: readonly Voice[], progress: number | null): void;
   stopVoices(progress: number | null): void;
   setGains(gains: Pair<number>): void;
@@ -62,7 +64,7 @@ export function createTransport(
           audioInterruptions,
           () => {
             // After an interruption, iOS does not restart the engine of an open session.
-            enqueue(closeDevice).catch(logError);
+            runCommand(closeDevice);
             listener.onInterruption();
           },
         ),
@@ -115,22 +117,20 @@ export function createTransport(
     }
   }
 
-  return {
-    playVoices(voices, progress) {
-      enqueue(playVoices, voices, progress).catch(error => {
-        logError(error);
-        enqueue(closeDevice).catch(logError);
-        listener.onFailure();
-      });
-    },
-    stopVoices(progress) {
-      enqueue(stopVoices, progress).catch(logError);
-    },
-    setGains(gains) {
-      enqueue(() => device?.mixer.setGains(gains)).catch(logError);
-    },
-    closeDevice() {
+  function runCommand(command: () => unknown): void {
+    enqueue(command).catch(error => {
+      logError(error);
       enqueue(closeDevice).catch(logError);
-    },
+      listener.onFailure();
+    });
+  }
+
+  return {
+    openDevice: () => runCommand(openMixer),
+    playVoices: (voices, progress) =>
+      runCommand(() => playVoices(voices, progress)),
+    stopVoices: progress => runCommand(() => stopVoices(progress)),
+    setGains: gains => runCommand(() => device?.mixer.setGains(gains)),
+    closeDevice: () => runCommand(closeDevice),
   };
 }

@@ -135,7 +135,8 @@ describe('timing', () => {
     );
     const { delayMs } = await playMix({ side: 'A' });
 
-    output.scheduleAction(1, () => playMix({ side: 'B' }, null));
+    output.setCurrentTime(1);
+    await playMix({ side: 'B' }, null);
 
     expect(measureCentroidMs(await output.renderAudio())).toBeCloseTo(
       delayMs + 1500,
@@ -150,7 +151,8 @@ describe('timing', () => {
     );
     await playMix({ mode: 'overlay' });
 
-    output.scheduleAction(1, mixer.stopVoices);
+    output.setCurrentTime(1);
+    mixer.stopVoices();
 
     expect(
       Math.max(...sliceSeconds(await output.renderAudio(), 1.1, 2)),
@@ -174,7 +176,8 @@ describe('clicks', () => {
     );
     await testMixer.playMix({ side: 'A' });
 
-    testMixer.output.scheduleAction(1, () => applyChange(testMixer));
+    testMixer.output.setCurrentTime(1);
+    await applyChange(testMixer);
 
     const output = await testMixer.output.renderAudio();
     expect(sliceSeconds(output, 0.5, 1)[0]).toBeCloseTo(0.16);

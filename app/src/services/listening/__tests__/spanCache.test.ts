@@ -89,5 +89,5 @@ it('does not cache a failure', async () => {
   decodeTrack.mockRejectedValueOnce(new Error('Out of memory'));
 
   await expect(loadClip(0)).rejects.toThrow('Out of memory');
-  await expect(loadClip(0)).resolves.toHaveProperty('channels.length', 2);
+  await expect(loadClip(0)).resolves.toHaveProperty('channelCount', 2);
 });
