@@ -168,7 +168,7 @@ export const resultsScenarios: Scenario[] = [
       await context.waitForText('What is alike');
       await context.captureState('score');
       await holdPlayback(context);
-      await context.pressButton(/^Play passage 1:/);
+      await context.page.getByRole('link').first().click();
       await context.page
         .getByText('Preparing audio')
         .waitFor({ state: 'hidden' });

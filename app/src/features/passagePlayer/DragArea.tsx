@@ -55,7 +55,8 @@ export function DragArea({
     >
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={valueText}
         accessibilityActions={ADJUSTMENT_ACTIONS}

@@ -90,10 +90,12 @@ export function PassageWaveforms({
             isAudible={clips !== null && audibleSides.includes(side)}
           />
         ))}
-        {!clips && !failure && (
-          <View style={[StyleSheet.absoluteFill, styles.loading]}>
-            <Spinner />
-            <Text variant="label">Preparing audio</Text>
+        {!clips && (
+          <View style={[StyleSheet.absoluteFill, styles.status]}>
+            {!failure && <Spinner />}
+            <Text variant="label">
+              {failure ? 'No audio' : 'Preparing audio'}
+            </Text>
           </View>
         )}
       </DragArea>
@@ -135,7 +137,7 @@ function SideWaveform({
 }
 
 const styles = StyleSheet.create({
-  loading: {
+  status: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { MIN_TRACK_DURATION_MS } from '@akin/engine';
 import { faMicrophone } from '@fortawesome/free-solid-svg-icons/faMicrophone';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
 import type { ReactElement } from 'react';
@@ -5,12 +6,9 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { describeLevel } from './levels';
 import { LiveWaveform } from './LiveWaveform';
-import {
-  DurationRow,
-  MeterRow,
-  RecorderButton,
-  RecorderLayout,
-} from './RecorderLayout';
+import { DurationRow, MeterRow } from './MeterRow';
+import { RecorderButton } from './RecorderButton';
+import { RecorderLayout } from './RecorderLayout';
 import type { Recording } from './useRecordingSession';
 
 /** The recorder before and during a take. */
@@ -61,7 +59,12 @@ export function LiveRecorder({
             reading={peakLevelDb === null ? '–' : describeLevel(peakLevelDb)}
             fraction={meterFraction}
           />
-          <DurationRow durationMs={state.durationMs} />
+          <DurationRow
+            durationMs={state.durationMs}
+            bound={
+              state.durationMs < MIN_TRACK_DURATION_MS ? 'Minimum' : 'Limit'
+            }
+          />
         </>
       )}
     </RecorderLayout>

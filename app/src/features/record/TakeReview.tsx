@@ -11,8 +11,15 @@ import type { ErrorCode } from '../../repositories/comparison';
 import type { Take } from '../../services/listening/recordingSession';
 import { describeError } from '../errors/describeError';
 import { usePlayback } from '../playback/usePlayback';
-import { isTooQuiet, toWaveformLevel } from './levels';
-import { DurationRow, RecorderButton, RecorderLayout } from './RecorderLayout';
+import {
+  computeTakeLevelDb,
+  describeLevel,
+  toMeterFraction,
+  toWaveformLevel,
+} from './levels';
+import { DurationRow, MeterRow } from './MeterRow';
+import { RecorderButton } from './RecorderButton';
+import { RecorderLayout } from './RecorderLayout';
 
 interface TakeReviewProps {
   readonly take: Take;
@@ -25,6 +32,7 @@ interface TakeReviewProps {
 
 function getTakeNotice(
   take: Take,
+  levelDb: number,
   hasPlaybackFailed: boolean,
 ): ComponentProps<typeof Notice> | null {
   if (hasPlaybackFailed) {
@@ -47,7 +55,7 @@ function getTakeNotice(
       message: 'Recording stopped by itself. The whole take is here.',
     };
   }
-  if (isTooQuiet(take.levelsDb)) {
+  if (describeLevel(levelDb) === 'Quiet') {
     return {
       icon: faVolumeLow,
       title: 'This take is very quiet',
@@ -68,9 +76,10 @@ export function TakeReview({
 }: TakeReviewProps): ReactElement {
   const { status, isPlaying, progress, togglePlayback } = usePlayback(take.uri);
   const levels = useMemo(() => take.levelsDb.map(toWaveformLevel), [take]);
+  const levelDb = useMemo(() => computeTakeLevelDb(take.levelsDb), [take]);
   const notice = errorCode
     ? describeError(errorCode)
-    : getTakeNotice(take, status === 'failed');
+    : getTakeNotice(take, levelDb, status === 'failed');
 
   return (
     <RecorderLayout
@@ -106,7 +115,14 @@ export function TakeReview({
       {notice ? (
         <Notice {...notice} />
       ) : (
-        <DurationRow durationMs={durationMs} />
+        <>
+          <MeterRow
+            label="Level"
+            reading={describeLevel(levelDb)}
+            fraction={toMeterFraction(levelDb)}
+          />
+          <DurationRow durationMs={durationMs} bound="Minimum" />
+        </>
       )}
     </RecorderLayout>
   );

@@ -4,8 +4,6 @@ import { clamp } from '@akin/engine';
 const METER_FLOOR_DB = -60;
 const QUIET_LEVEL_DB = -42;
 const LOUD_LEVEL_DB = -1;
-/** A take needs this share of reports above `QUIET_LEVEL_DB`, so that one knock does not count. */
-const MIN_AUDIBLE_FRACTION = 0.1;
 
 /** Maps a level to the range of a meter, from 0 to 1. */
 export function toMeterFraction(levelDb: number): number {
@@ -24,9 +22,8 @@ export function describeLevel(levelDb: number): 'Quiet' | 'Good' | 'Loud' {
   return levelDb > LOUD_LEVEL_DB ? 'Loud' : 'Good';
 }
 
-export function isTooQuiet(levelsDb: readonly number[]): boolean {
-  return (
-    levelsDb.filter(levelDb => levelDb >= QUIET_LEVEL_DB).length <
-    MIN_AUDIBLE_FRACTION * levelsDb.length
-  );
+/** Returns the level that the loudest tenth of a take reaches, so that one knock does not count. */
+export function computeTakeLevelDb(levelsDb: readonly number[]): number {
+  const sortedLevelsDb = Float64Array.from(levelsDb).sort();
+  return sortedLevelsDb[Math.floor(0.9 * levelsDb.length)] ?? METER_FLOOR_DB;
 }

@@ -1,5 +1,5 @@
 import { faFileCircleQuestion } from '@fortawesome/free-solid-svg-icons/faFileCircleQuestion';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -19,7 +19,7 @@ interface ComparisonLoaderProps {
   readonly children: (records: FinishedComparison) => ReactElement;
 }
 
-/** Loads a finished comparison for a screen. After deletion it stays shown while the screen slides away. */
+/** Loads a finished comparison for a screen. A screen that deletes it keeps showing it until it has gone back. */
 export function ComparisonLoader({
   comparisonId,
   title,
@@ -27,7 +27,8 @@ export function ComparisonLoader({
 }: ComparisonLoaderProps): ReactElement {
   const storedRecords = useFinishedComparison(comparisonId);
   const [shownRecords, setShownRecords] = useState(storedRecords);
-  if (storedRecords && storedRecords !== shownRecords) {
+  const isDeletedHere = useIsFocused() && !storedRecords;
+  if (storedRecords !== shownRecords && !isDeletedHere) {
     setShownRecords(storedRecords);
   }
 
@@ -61,7 +62,7 @@ function UnreadableComparison({
       <MessageState
         icon={faFileCircleQuestion}
         title="This result cannot be read"
-        message="Its saved data is missing or damaged. Compare the two songs again."
+        message="It was deleted, or its saved data is damaged. Compare the two songs again."
       />
       <DeleteComparisonSheet
         comparisonId={comparisonId}

@@ -42,7 +42,9 @@ export function Score({
               <Text variant="figure" color={color}>
                 {BAND_MEANINGS[band].range}
               </Text>
-              <Text color={color}>{BAND_MEANINGS[band].meaning}</Text>
+              <Text variant="caption" color={color}>
+                {BAND_MEANINGS[band].meaning}
+              </Text>
             </FactRow>
           );
         })}
