@@ -6,7 +6,7 @@ import {
   findScoreRing,
 } from '../app/comparisonSteps';
 import { pressButton, renderApp } from '../app/renderApp';
-import { SONG_A_PATH, SONG_B_PATH } from '../app/storedComparisons';
+import { SONG_A_PATH } from '../app/storedComparisons';
 
 it('acceptance check 1: a fresh install opens Home with the empty-state message', async () => {
   await renderApp();

@@ -26,7 +26,8 @@ export function MessageState({
   children,
 }: MessageStateProps): ReactElement {
   const colors = useColors();
-  const diameter = useIsSmallScreen() ? 88 : 112;
+  const isSmallScreen = useIsSmallScreen();
+  const diameter = isSmallScreen ? 88 : 112;
   const radius = diameter / 2;
   useAnnouncement(title);
 
@@ -46,7 +47,12 @@ export function MessageState({
         </Svg>
         {icon ? <Icon icon={icon} size={32} /> : <Spinner />}
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text
+        role="heading"
+        variant="title"
+        align="center"
+        style={isSmallScreen && styles.smallTitle}
+      >
         {title}
       </Text>
       {message ? (
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xl,
   },
+  smallTitle: { fontSize: 26, lineHeight: 32 },
   circle: {
     alignSelf: 'center',
     alignItems: 'center',

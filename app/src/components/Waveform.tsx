@@ -41,7 +41,7 @@ interface WaveformProps {
 }
 
 /** Builds vertical bars, centred in `width` × `height`. Each takes the highest of its `levels`. */
-export function createWaveformPath(
+function createWaveformPath(
   levels: readonly number[],
   width: number,
   height: number,

@@ -4,11 +4,8 @@ import {
 } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
-import {
-  ANALYSING_HEADER,
-  AnalysisView,
-} from '../features/analysing/AnalysisView';
+import { AnalysingLayout } from '../features/analysing/AnalysingLayout';
+import { AnalysisView } from '../features/analysing/AnalysisView';
 import { useComparisonWithTracks } from '../state/comparisons';
 
 export function AnalysingScreen({
@@ -24,9 +21,5 @@ export function AnalysingScreen({
     }
   }, [isDeleted, navigation]);
 
-  return records ? (
-    <AnalysisView {...records} />
-  ) : (
-    <Screen header={ANALYSING_HEADER} />
-  );
+  return records ? <AnalysisView {...records} /> : <AnalysingLayout />;
 }

@@ -5,10 +5,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { Header } from '../../components/Header';
 import { MessageState } from '../../components/MessageState';
 import { PairTitle } from '../../components/PairTitle';
-import { Screen } from '../../components/Screen';
 import type { AnalysisRun } from '../../services/comparisons/analysisRuns';
 import { logError } from '../../services/errors';
 import {
@@ -19,6 +17,7 @@ import { useServices } from '../../state/services';
 import { SPACING, useIsSmallScreen } from '../../theme';
 import { describeError } from '../errors/describeError';
 import { DeleteComparisonSheet } from '../home/DeleteComparisonSheet';
+import { AnalysingLayout } from './AnalysingLayout';
 import { ProgressWaveforms } from './ProgressWaveforms';
 import { StageList } from './StageList';
 import { getOverallFraction } from './stages';
@@ -26,8 +25,6 @@ import { getOverallFraction } from './stages';
 interface RunProps extends ComparisonWithTracks {
   readonly run: AnalysisRun;
 }
-
-export const ANALYSING_HEADER = <Header title="Analysing" />;
 
 /** Follows a run and opens Results when it is done. Leaving lets the run continue. */
 export function AnalysisView(records: ComparisonWithTracks): ReactElement {
@@ -70,8 +67,7 @@ function RunningAnalysis({
   const tracks = [trackA, trackB];
 
   return (
-    <Screen
-      header={ANALYSING_HEADER}
+    <AnalysingLayout
       footerNote={
         run.status === 'queued'
           ? 'Waiting for another comparison to finish.'
@@ -99,7 +95,7 @@ function RunningAnalysis({
           coverCheck={comparison.coverCheck}
         />
       </View>
-    </Screen>
+    </AnalysingLayout>
   );
 }
 
@@ -109,8 +105,7 @@ function CancelledAnalysis({ comparison }: ComparisonWithTracks): ReactElement {
   const { trackAId, trackBId } = comparison;
 
   return (
-    <Screen
-      header={ANALYSING_HEADER}
+    <AnalysingLayout
       footer={
         <ButtonRow>
           <Button
@@ -136,7 +131,7 @@ function CancelledAnalysis({ comparison }: ComparisonWithTracks): ReactElement {
         title="Comparison cancelled"
         message="Nothing was saved. Both songs stay ready until you leave this screen."
       />
-    </Screen>
+    </AnalysingLayout>
   );
 }
 
@@ -153,8 +148,7 @@ function FailedAnalysis({
   );
 
   return (
-    <Screen
-      header={ANALYSING_HEADER}
+    <AnalysingLayout
       footer={
         <ButtonRow>
           <Button
@@ -179,6 +173,6 @@ function FailedAnalysis({
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
       />
-    </Screen>
+    </AnalysingLayout>
   );
 }

@@ -2,12 +2,15 @@ import { ANALYSIS_STAGES } from '@akin/engine';
 import { createCoreDoubles } from '@akin/test/app/coreDoubles';
 import {
   startTestComparison,
+  storeComparison,
   waitForRunEnd,
 } from '@akin/test/app/storedComparisons';
 import { listStoredData } from '@akin/test/storage/listStoredData';
 
 import { StorageFullError } from '../capabilities/storageFullError';
 import { createCoreServices } from '../createCoreServices';
+
+const COVER_MODEL_NAME = 'other_version_embedder';
 
 let phone: ReturnType<typeof createCoreDoubles>;
 let services: ReturnType<typeof createCoreServices>;
@@ -46,6 +49,45 @@ describe('a run', () => {
     await waitForRunEnd(services, comparisonId);
 
     expect(stages).toEqual(ANALYSIS_STAGES);
+  });
+
+  it('does not load the cover model when the check is off', async () => {
+    const runModel = jest.spyOn(phone.inferenceRuntime, 'runModel');
+
+    await finishComparison();
+
+    expect(runModel.mock.calls.map(([modelName]) => modelName)).not.toContain(
+      COVER_MODEL_NAME,
+    );
+  });
+
+  it('saves the other results when the cover model fails to load', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { runModel } = phone.inferenceRuntime;
+    phone.inferenceRuntime.runModel = (modelName, inputs) =>
+      modelName === COVER_MODEL_NAME
+        ? Promise.reject(new Error('Load failed'))
+        : runModel(modelName, inputs);
+
+    const { result } = await storeComparison(phone, { coverCheck: true });
+
+    expect(result.coverCheckStatus).toBe('failed');
+  });
+
+  it('waits while another is running', async () => {
+    const { trackA } = await startTestComparison(services);
+    phone.audioDecoder.decodeFile = () => new Promise(() => {});
+
+    const secondId = await services.comparisonService.startComparison({
+      trackAId: trackA.id,
+      trackBId: trackA.id,
+      coverCheck: false,
+    });
+    await new Promise(resolve => setTimeout(resolve));
+
+    expect(services.analysisRuns.getRun(secondId)).toMatchObject({
+      status: 'queued',
+    });
   });
 
   it('keeps the screen awake until it ends', async () => {
