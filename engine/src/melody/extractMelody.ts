@@ -2,10 +2,12 @@ import type { AnalysisContext } from '../inference/analysisContext';
 import { mapChunks } from '../signal/framing';
 import type { Signal } from '../signal/signal';
 import { buildContour } from './contour';
-import { decodePitches, type LeadModelOutputs } from './decodePitches';
+import { detectMelody } from './detectMelody';
+import { getVoicedPitches } from './getVoicedPitches';
 import type { MelodyFeatures } from './melodyFeatures';
 import { HOP_MS, MELODY_FRAMING } from './parameters';
-import { segmentNotes } from './segmentNotes';
+import { poolSteps } from './poolSteps';
+import { selectLead, type Lead, type LeadModelOutputs } from './selectLead';
 
 /** Tracks the pitch of the lead voice or instrument. */
 export async function extractMelody(
@@ -23,14 +25,16 @@ export async function extractMelody(
         await context.runModel('melody_spectrogram', { samples, rmsLevel }),
       ),
   );
-  const pitches = await decodePitches(outputs, context);
-  const notes = segmentNotes(pitches);
-  return {
-    hasMelody:
-      notes.length >= 6 &&
-      new Set(notes.map(note => Math.round(note.pitch))).size >= 3,
-    hopMs: HOP_MS,
-    pitches,
-    contour: buildContour(pitches),
-  };
+  return describeLead(selectLead(outputs), context);
+}
+
+export async function describeLead(
+  lead: Lead,
+  context: AnalysisContext,
+): Promise<MelodyFeatures> {
+  const contour = await buildContour(await poolSteps(lead, context), context);
+  await context.yieldIfNeeded();
+  const pitches = getVoicedPitches(lead);
+  await context.yieldIfNeeded();
+  return { hasMelody: detectMelody(pitches), hopMs: HOP_MS, pitches, contour };
 }

@@ -1,15 +1,22 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import type { Tensor } from '../inference/inferenceRuntime';
+import { clamp } from '../math/statistics';
 import type { Contour } from './contour';
-import { SPEED_RATIOS, WINDOW_STEP_COUNT } from './parameters';
+import {
+  PEAK_COUNT_PER_WINDOW,
+  ROW_HOP_STEPS,
+  SPEED_RATIOS,
+  WINDOW_SIZE_ROWS,
+} from './parameters';
 
-const WINDOW_HOP_STEPS = WINDOW_STEP_COUNT / 2;
-/** Bounds the memory of one graph run: windows of A times steps of B. */
-const MAX_RUN_CELL_COUNT = 10_000;
-const REGION_COUNT_PER_WINDOW = 4;
-const MAX_REGION_COUNT = 150;
+const MAX_REGION_COUNT = 80;
+/** Windows overlap by half, and by more in a track too short to give this many. */
+const MIN_WINDOW_COUNT = 24;
+const MIN_WINDOW_HOP_ROWS = 6;
+/** Bounds the memory of one graph run: windows of A times rows of B. */
+const MAX_RUN_SIZE = 6000;
 
-/** A window of A and a window of B with similar intervals, given by their centres. */
+/** A window of A and a window of B with similar intervals, given by the steps at their centres. */
 export interface CandidateRegion {
   readonly stepA: number;
   readonly stepB: number;
@@ -18,48 +25,81 @@ export interface CandidateRegion {
   readonly similarity: number;
 }
 
+/** Each output is `[window, peak]`. */
 interface SearchOutputs {
   readonly similarities: Tensor<Float32Array>;
-  readonly stepsB: Tensor<Int32Array>;
+  readonly rowsB: Tensor<Int32Array>;
   readonly speedIndices: Tensor<Int32Array>;
 }
 
-/** Returns the regions whose interval sequences agree best, in any key, ordered by position in A. */
+/** Returns the regions whose interval sequences agree best, in any key, most similar first. */
 export async function findCandidateRegions(
   a: Contour,
   b: Contour,
   context: AnalysisContext,
 ): Promise<CandidateRegion[]> {
-  const centres = Int32Array.from(
-    { length: Math.ceil(a.pitches.length / WINDOW_HOP_STEPS) - 1 },
-    (_, index) => (index + 1) * WINDOW_HOP_STEPS,
-  );
-  const batchSize = Math.ceil(MAX_RUN_CELL_COUNT / b.pitches.length);
+  const [pitchesA, weightsA] = createRowTensors(a);
+  const [pitchesB, weightsB] = createRowTensors(b);
+  const windowCentres = listWindowCentres(pitchesA.data.length);
+  const batchSize = Math.ceil(MAX_RUN_SIZE / pitchesB.data.length);
   const regions: CandidateRegion[] = [];
-  for (let start = 0; start < centres.length; start += batchSize) {
-    const stepsA = centres.subarray(start, start + batchSize);
-    const { similarities, stepsB, speedIndices } =
+  for (let start = 0; start < windowCentres.length; start += batchSize) {
+    const rowsA = toVector(windowCentres.subarray(start, start + batchSize));
+    const { similarities, rowsB, speedIndices } =
       await context.runModel<SearchOutputs>('melody_intervals', {
-        pitchesA: toVector(a.pitches),
-        weightsA: toVector(a.weights),
-        stepsA: toVector(stepsA),
-        pitchesB: toVector(b.pitches),
-        weightsB: toVector(b.weights),
+        pitchesA,
+        weightsA,
+        rowsA,
+        pitchesB,
+        weightsB,
       });
     similarities.data.forEach((similarity, index) =>
       regions.push({
-        stepA: stepsA[Math.floor(index / REGION_COUNT_PER_WINDOW)],
-        stepB: stepsB.data[index],
+        stepA:
+          rowsA.data[Math.floor(index / PEAK_COUNT_PER_WINDOW)] * ROW_HOP_STEPS,
+        stepB: rowsB.data[index] * ROW_HOP_STEPS,
         speedRatio: SPEED_RATIOS[speedIndices.data[index]],
         similarity,
       }),
     );
-    context.reportProgress(start / centres.length);
+    context.reportProgress(start / windowCentres.length);
   }
   return regions
     .sort((left, right) => right.similarity - left.similarity)
-    .slice(0, MAX_REGION_COUNT)
-    .sort((left, right) => left.stepA - right.stepA);
+    .slice(0, MAX_REGION_COUNT);
+}
+
+/** Returns the pitch and the weight of each row. */
+function createRowTensors({
+  pitches,
+  confidences,
+  weights,
+}: Contour): Tensor[] {
+  const rowPitches = new Float32Array(
+    Math.ceil(pitches.length / ROW_HOP_STEPS),
+  );
+  const rowWeights = new Float32Array(rowPitches.length);
+  for (let row = 0; row < rowPitches.length; row++) {
+    const step = row * ROW_HOP_STEPS;
+    rowPitches[row] = pitches[step];
+    rowWeights[row] = confidences[step] * weights[step];
+  }
+  return [rowPitches, rowWeights].map(toVector);
+}
+
+/** Returns evenly spaced rows whose windows cover a track of `rowCount` rows. */
+function listWindowCentres(rowCount: number): Int32Array {
+  const rangeRows = Math.max(1, rowCount - WINDOW_SIZE_ROWS);
+  const maxHopRows = clamp(
+    rangeRows / MIN_WINDOW_COUNT,
+    MIN_WINDOW_HOP_ROWS,
+    WINDOW_SIZE_ROWS / 2,
+  );
+  const hopCount = Math.ceil(rangeRows / maxHopRows);
+  return Int32Array.from(
+    { length: hopCount + 1 },
+    (_, index) => (rowCount - rangeRows) / 2 + (index * rangeRows) / hopCount,
+  );
 }
 
 function toVector(data: Float32Array | Int32Array): Tensor {

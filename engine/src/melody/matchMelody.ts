@@ -1,15 +1,24 @@
-import type { AnalysisContext } from '../inference/analysisContext';
-import { computeSum } from '../math/statistics';
-import type { DimensionMatch } from '../result/dimensionMatch';
-import { alignRegion } from './alignRegion';
+import {
+  scopeProgress,
+  type AnalysisContext,
+} from '../inference/analysisContext';
+import type {
+  DimensionMatch,
+  PassageCandidate,
+} from '../result/dimensionMatch';
+import { alignRegions } from './alignRegions';
+import type { Contour } from './contour';
 import { findCandidateRegions } from './findCandidateRegions';
+import { locateSpan } from './locateSpan';
 import type { MelodyFeatures } from './melodyFeatures';
-import { STEP_MS } from './parameters';
-import { estimateTuning } from './pitchClass';
+import { HOP_MS, STEP_HOP_FRAMES } from './parameters';
+import { computeSelfScore } from './scoreSteps';
+import { selectPhrases } from './selectPhrases';
 
-const MAX_REGION_SCORE = 80;
-
-/** Returns null if either track has no melody. */
+/**
+ * Finds regions with similar interval sequences and aligns each in its best transposition.
+ * The statistic is the score of the best alignment. Returns null if a track has no melody.
+ */
 export async function matchMelody(
   a: MelodyFeatures,
   b: MelodyFeatures,
@@ -18,34 +27,42 @@ export async function matchMelody(
   if (!a.hasMelody || !b.hasMelody) {
     return null;
   }
-  const tuning =
-    estimateTuning(b.contour.pitches) - estimateTuning(a.contour.pitches);
-  const regions = await findCandidateRegions(a.contour, b.contour, context);
-  const [{ region, score, startStepA, endStepA, transposition }] = regions
-    .map(candidate => alignRegion(a.contour, b.contour, candidate, tuning))
-    .sort((left, right) => right.score - left.score);
-  const [bStartMs, bEndMs] = [startStepA, endStepA].map(
-    step =>
-      (region.stepB + (step - region.stepA) / region.speedRatio) * STEP_MS,
+  const regions = await findCandidateRegions(
+    a.contour,
+    b.contour,
+    scopeProgress(context, 0, 0.3),
   );
+  const alignments = await alignRegions(
+    a.contour,
+    b.contour,
+    regions,
+    scopeProgress(context, 0.3, 1),
+  );
+  const candidates: PassageCandidate[] = [];
+  for (const { path, score } of selectPhrases(
+    a.contour,
+    b.contour,
+    alignments,
+  )) {
+    candidates.push({ ...locateSpan(a, b, path), statistic: score });
+    await context.yieldIfNeeded();
+  }
   return {
-    statistic: score,
-    maxStatistic: Math.min(
-      MAX_REGION_SCORE,
-      Math.sqrt(computeSum(a.contour.weights) * computeSum(b.contour.weights)),
+    statistic: alignments[0].score,
+    maxStatistic: Math.sqrt(
+      computeSelfScore(a.contour) * computeSelfScore(b.contour),
     ),
-    comparedMsA: a.pitches.length * a.hopMs,
-    comparedMsB: b.pitches.length * b.hopMs,
-    candidates: [
-      {
-        aStartMs: startStepA * STEP_MS,
-        aEndMs: endStepA * STEP_MS,
-        bStartMs,
-        bEndMs,
-        pitchShiftSemitones: transposition,
-        speedRatio: region.speedRatio,
-        statistic: score,
-      },
-    ],
+    comparedMsA: computeWeightedDurationMs(a.contour),
+    comparedMsB: computeWeightedDurationMs(b.contour),
+    candidates,
   };
+}
+
+/** Rests and drones add little, since they cannot match by chance either. */
+function computeWeightedDurationMs({ confidences, weights }: Contour): number {
+  let stepCount = 0;
+  for (let step = 0; step < weights.length; step++) {
+    stepCount += confidences[step] * weights[step];
+  }
+  return stepCount * STEP_HOP_FRAMES * HOP_MS;
 }

@@ -1,29 +1,49 @@
-const MAX_DEVIATION_SEMITONES = 0.7;
-const MIN_NOTE_FRAME_COUNT = 4;
+import { clamp, computeQuantile } from '../math/statistics';
+import { findSteadyRuns } from './findSteadyRuns';
+import { HOP_MS } from './parameters';
+
+/** The median spans about one cycle of vibrato. */
+const MEDIAN_RADIUS_FRAMES = 2;
+const MIN_NOTE_FRAMES = 3;
 
 export interface Note {
-  readonly startFrame: number;
-  /** Exclusive. */
-  readonly endFrame: number;
-  /** Mean fractional MIDI pitch. */
+  readonly startMs: number;
+  readonly endMs: number;
+  /** Fractional MIDI pitch. */
   readonly pitch: number;
 }
 
-/** Returns the runs of steady pitch. Matching does not use them, because it works better on the contour. */
-export function segmentNotes(pitches: Float32Array): Note[] {
-  const notes: Note[] = [];
-  let startFrame = 0;
-  let pitch = pitches[0];
-  for (let frame = 1; frame <= pitches.length; frame++) {
-    if (Math.abs(pitches[frame] - pitch) <= MAX_DEVIATION_SEMITONES) {
-      pitch += (pitches[frame] - pitch) / (frame - startFrame + 1);
-      continue;
-    }
-    if (pitch > 0 && frame - startFrame >= MIN_NOTE_FRAME_COUNT) {
-      notes.push({ startFrame, endFrame: frame, pitch });
-    }
-    startFrame = frame;
-    pitch = pitches[frame];
+/** Returns the notes from `startMs` to `endMs`. They are for display: matching works better on the contour. */
+export function segmentNotes(
+  pitches: Float32Array,
+  startMs: number,
+  endMs: number,
+): Note[] {
+  const firstFrame = Math.round(startMs / HOP_MS);
+  const excerpt = pitches.subarray(firstFrame, Math.round(endMs / HOP_MS) + 1);
+  const smoothed = excerpt.map((_, index) => {
+    const radius = Math.min(
+      MEDIAN_RADIUS_FRAMES,
+      index,
+      excerpt.length - 1 - index,
+    );
+    return computeQuantile(
+      excerpt.subarray(index - radius, index + radius + 1),
+      0.5,
+    );
+  });
+
+  function getBoundaryMs(index: number): number {
+    return Math.round(
+      clamp((firstFrame + index - 0.5) * HOP_MS, startMs, endMs),
+    );
   }
-  return notes;
+
+  return findSteadyRuns(smoothed)
+    .filter(run => run.length >= MIN_NOTE_FRAMES)
+    .map(({ startIndex, length, pitch }) => ({
+      startMs: getBoundaryMs(startIndex),
+      endMs: getBoundaryMs(startIndex + length),
+      pitch,
+    }));
 }

@@ -1,6 +1,7 @@
 import {
+  PEAK_COUNT_PER_WINDOW,
   SPEED_RATIOS,
-  WINDOW_STEP_COUNT,
+  WINDOW_SIZE_ROWS,
 } from '@akin/engine/src/melody/parameters';
 
 import type { GraphBuilder, Value } from './graphBuilder';
@@ -8,15 +9,14 @@ import type { GraphBuilder, Value } from './graphBuilder';
 /** Fourier series of the similarity of two intervals, by their difference around the octave. */
 const HARMONIC_AMPLITUDES = [1, 1, 0.95, 0.85, 0.7, 0.55];
 const HARMONIC_COUNT = HARMONIC_AMPLITUDES.length;
-const PEAK_RADIUS_STEPS = 6;
-const PEAK_COUNT = 4;
+const PEAK_RADIUS_ROWS = 6;
 
 /**
- * Compares the windows of A that are centred on `stepsA`, at every speed, with every
+ * Compares the windows of A that are centred on `rowsA`, at every speed, with every
  * window of B, and outputs the best peaks as `[window, peak]`.
  *
  * The similarity of two windows is the weighted sum of `cos(intervalA − intervalB)` over
- * the intervals between every two of their steps, with an octave as one turn. That sum
+ * the intervals between every two of their rows, with an octave as one turn. That sum
  * equals `|Σ phasorA · conj(phasorB)|²`, so it takes one matrix product per harmonic.
  */
 export function buildIntervalsGraph(graph: GraphBuilder): void {
@@ -24,41 +24,41 @@ export function buildIntervalsGraph(graph: GraphBuilder): void {
     addWindowsOfA(graph),
     addWindowsOfB(graph),
   ]);
-  const power = graph.addNode('ReduceSum', [
+  const termCount = 2 * HARMONIC_COUNT;
+  const squares = graph.addNode('Reshape', [
     graph.addNode('Mul', [products, products]),
-    [0],
+    [termCount, -1, 0],
   ]);
+  // Split and Sum are several times faster than ReduceSum over a first axis.
   const similarities = graph.addNode('Reshape', [
     graph.addNode(
-      'Add',
-      graph.addMultiOutputNode('Split', [power], { axis: 1 }, 2),
+      'Sum',
+      graph.addMultiOutputNode('Split', [squares], {}, termCount),
     ),
     [-1, SPEED_RATIOS.length, 0],
   ]);
   addPeakOutputs(graph, similarities);
 }
 
-/** Returns `[harmonic, real then imaginary row of each window and speed, 2 * WINDOW_STEP_COUNT]`. */
+/** Returns `[harmonic, real then imaginary factors of each window and speed, 2 * WINDOW_SIZE_ROWS]`. */
 function addWindowsOfA(graph: GraphBuilder): Value {
-  const centres = graph.addInput('stepsA', 'int32', ['window']);
+  const centres = graph.addInput('rowsA', 'int32', ['window']);
   const offsets = graph.addConstant(
-    [SPEED_RATIOS.length, WINDOW_STEP_COUNT],
-    (speedIndex, step) =>
-      WINDOW_STEP_COUNT +
-      Math.round((step - WINDOW_STEP_COUNT / 2) * SPEED_RATIOS[speedIndex]),
+    [SPEED_RATIOS.length, WINDOW_SIZE_ROWS],
+    (speedIndex, row) =>
+      WINDOW_SIZE_ROWS +
+      Math.round((row - WINDOW_SIZE_ROWS / 2) * SPEED_RATIOS[speedIndex]),
   );
   const indices = graph.addNode('Reshape', [
     graph.addNode('Add', [
       graph.addNode('Reshape', [centres, [-1, 1, 1]]),
       graph.addCast(offsets, 'int32'),
     ]),
-    [-1, WINDOW_STEP_COUNT],
+    [-1, WINDOW_SIZE_ROWS],
   ]);
-  const [pitches, weights] = addContourInputs(
-    graph,
-    'A',
-    WINDOW_STEP_COUNT,
-  ).map(values => graph.addNode('Gather', [values, indices]));
+  const [pitches, weights] = addContourInputs(graph, 'A', WINDOW_SIZE_ROWS).map(
+    values => graph.addNode('Gather', [values, indices]),
+  );
 
   // Without its weighted mean, a window that stays on one note matches nothing.
   const weightFractions = graph.addNode('LpNormalization', [weights], { p: 1 });
@@ -71,38 +71,34 @@ function addWindowsOfA(graph: GraphBuilder): Value {
       ]),
     ]),
   );
-  const rows = [
+  const factors = [
     [cosines, sines],
     [sines, graph.addNode('Neg', [cosines])],
   ].map(parts => graph.addNode('Concat', parts, { axis: 2 }));
-  return graph.addNode('Concat', rows, { axis: 1 });
+  return graph.addNode('Concat', factors, { axis: 1 });
 }
 
-/** Returns `[harmonic, cosines then sines of a window, step of B at its centre]`. */
+/** Returns `[harmonic, cosines then sines of a window, row of B at its centre]`. */
 function addWindowsOfB(graph: GraphBuilder): Value {
-  const [pitches, weights] = addContourInputs(
-    graph,
-    'B',
-    WINDOW_STEP_COUNT / 2,
-  );
+  const [pitches, weights] = addContourInputs(graph, 'B', WINDOW_SIZE_ROWS / 2);
   const shiftedParts = addPhasors(graph, pitches, weights).flatMap(part =>
-    Array.from({ length: WINDOW_STEP_COUNT }, (_, step) =>
-      graph.addNode('Slice', [part, [step], [step - WINDOW_STEP_COUNT], [2]]),
+    Array.from({ length: WINDOW_SIZE_ROWS }, (_, row) =>
+      graph.addNode('Slice', [part, [row], [row - WINDOW_SIZE_ROWS], [2]]),
     ),
   );
   return graph.addNode('Concat', shiftedParts, { axis: 1 });
 }
 
-/** Returns the pitches and weights of one track, with `paddingSteps` zeros at each end. */
+/** Returns the pitches and weights of one track, with `paddingRows` zeros at each end. */
 function addContourInputs(
   graph: GraphBuilder,
   track: 'A' | 'B',
-  paddingSteps: number,
+  paddingRows: number,
 ): Value[] {
   return ['pitches', 'weights'].map(name =>
     graph.addNode('Pad', [
-      graph.addInput(`${name}${track}`, 'float32', [`step${track}`]),
-      [paddingSteps, paddingSteps],
+      graph.addInput(`${name}${track}`, 'float32', [`row${track}`]),
+      [paddingRows, paddingRows],
     ]),
   );
 }
@@ -132,21 +128,21 @@ function addPhasors(
   );
 }
 
-/** `similarities` is `[window, speed, step of B]`. */
+/** `similarities` is `[window, speed, row of B]`. */
 function addPeakOutputs(graph: GraphBuilder, similarities: Value): void {
   const maxima = graph.addNode('ReduceMax', [similarities], { axes: [1] });
   const localMaxima = graph.addNode('MaxPool', [maxima], {
-    kernel_shape: [2 * PEAK_RADIUS_STEPS + 1],
-    pads: [PEAK_RADIUS_STEPS, PEAK_RADIUS_STEPS],
+    kernel_shape: [2 * PEAK_RADIUS_ROWS + 1],
+    pads: [PEAK_RADIUS_ROWS, PEAK_RADIUS_ROWS],
   });
   const peaks = graph.addNode('Where', [
     graph.addNode('Less', [maxima, localMaxima]),
     0,
     maxima,
   ]);
-  const [peakSimilarities, peakSteps] = graph.addMultiOutputNode(
+  const [peakSimilarities, peakRows] = graph.addMultiOutputNode(
     'TopK',
-    [peaks, [PEAK_COUNT]],
+    [peaks, [PEAK_COUNT_PER_WINDOW]],
     {},
     2,
   );
@@ -154,12 +150,12 @@ function addPeakOutputs(graph: GraphBuilder, similarities: Value): void {
     'GatherElements',
     [
       similarities,
-      graph.addNode('Tile', [peakSteps, [1, SPEED_RATIOS.length, 1]]),
+      graph.addNode('Tile', [peakRows, [1, SPEED_RATIOS.length, 1]]),
     ],
     { axis: 2 },
   );
   graph.addOutput('similarities', peakSimilarities);
-  graph.addOutput('stepsB', peakSteps, 'int32');
+  graph.addOutput('rowsB', peakRows, 'int32');
   graph.addOutput(
     'speedIndices',
     graph.addNode('ArgMax', [similaritiesBySpeed], { axis: 1 }),
