@@ -55,6 +55,7 @@ function createTransaction(
     period: isPlanId(productId)
       ? {
           subscriptionId: userId,
+          startedAtMs: Date.now(),
           expiresAtMs: Date.now() + PERIOD_MS,
           renewalProductId: productId,
         }

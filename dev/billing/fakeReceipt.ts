@@ -12,6 +12,7 @@ export interface FakeTransaction {
   readonly state: 'paid' | 'pending' | 'cancelled' | 'refunded';
   readonly period?: {
     readonly subscriptionId: string;
+    readonly startedAtMs: number;
     readonly expiresAtMs: number;
     readonly renewalProductId: PlanId | null;
   };

@@ -21,6 +21,7 @@ export function createFakeStoreGateway(): StoreGateway {
         isAcknowledged: true,
         period: period && {
           ...period,
+          startedAt: new Date(period.startedAtMs),
           expiresAt: new Date(period.expiresAtMs),
         },
       };

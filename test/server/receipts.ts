@@ -24,6 +24,7 @@ export function createReceipt(productId: ProductId, changes: Changes = {}) {
     period: isPlanId(productId)
       ? {
           subscriptionId: randomUUID(),
+          startedAtMs: Date.now(),
           expiresAtMs: Date.now() + 30 * DAY_MS,
           renewalProductId: productId,
           ...changes.period,
@@ -53,6 +54,7 @@ export function renewReceipt(
     state: 'paid',
     ...changes,
     period: {
+      startedAtMs: period!.expiresAtMs,
       expiresAtMs: period!.expiresAtMs + 30 * DAY_MS,
       ...changes.period,
     },

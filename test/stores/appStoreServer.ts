@@ -108,6 +108,7 @@ export async function startAppStoreServer() {
         environment: 'Production',
         productId,
         quantity: 1,
+        purchaseDate: Date.now(),
         expiresDate: isPlanId(productId) ? Date.now() + 30 * DAY_MS : undefined,
         ...fields,
       };

@@ -55,6 +55,8 @@ interface PurchasesTable {
   isAcknowledged: boolean;
   /** Shared by the periods of one subscription. Null for a pack. */
   subscriptionHash: Buffer | null;
+  /** Start of an App Store period. Null for other purchases. */
+  startedAt: Date | null;
   /** End of the period. Null for a pack. */
   expiresAt: Date | null;
   /** Null for a pack and for a cancelled plan. */

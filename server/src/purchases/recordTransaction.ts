@@ -77,6 +77,7 @@ function savePurchase(
       accountId,
       productId,
       transactionHash: hashText(transactionId),
+      startedAt: period?.startedAt,
       ...mutableColumns,
     })
     .onConflict(conflict =>
@@ -90,17 +91,28 @@ function savePurchase(
     .executeTakeFirstOrThrow();
 }
 
-/** Ends the earlier periods of a subscription, which resets the allowance. */
+/**
+ * Ends all periods of a subscription but the latest, which resets the allowance.
+ * That is `purchase`, unless a later one was recorded while it was being fetched.
+ */
 async function supersedeEarlierPeriods(
   transaction: DatabaseTransaction,
-  purchaseId: string,
+  purchase: Purchase,
   period: SubscriptionPeriod,
 ): Promise<void> {
+  const subscriptionHashes = getSubscriptionHashes(period);
+  const laterPurchase = await transaction
+    .selectFrom('purchases')
+    .select('id')
+    .where('subscriptionHash', 'in', subscriptionHashes)
+    .where('startedAt', '>', purchase.startedAt)
+    .orderBy('startedAt', 'desc')
+    .executeTakeFirst();
   await transaction
     .updateTable('purchases')
     .set({ isSuperseded: true })
-    .where('subscriptionHash', 'in', getSubscriptionHashes(period))
-    .where('id', '!=', purchaseId)
+    .where('subscriptionHash', 'in', subscriptionHashes)
+    .where('id', '!=', laterPurchase?.id ?? purchase.id)
     .execute();
 }
 
@@ -143,7 +155,7 @@ export async function recordTransaction(
   const purchase = await savePurchase(transaction, ownerId, storeTransaction);
   if (purchase.state === 'granted') {
     if (period && !purchase.isSuperseded) {
-      await supersedeEarlierPeriods(transaction, purchase.id, period);
+      await supersedeEarlierPeriods(transaction, purchase, period);
     }
     if (await markRedeemed(transaction, transactionId)) {
       const checkCount = PRODUCT_CHECK_COUNTS[productId] * quantity;

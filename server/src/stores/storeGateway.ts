@@ -4,6 +4,8 @@ export interface SubscriptionPeriod {
   readonly subscriptionId: string;
   /** The subscription that this one replaced in a Google Play plan change. */
   readonly replacedSubscriptionId?: string;
+  /** Orders App Store periods, where a plan change keeps the `subscriptionId`. */
+  readonly startedAt?: Date;
   /** End of access, including any billing grace period. */
   readonly expiresAt: Date;
   /** The plan of the next period. Null when the subscription is cancelled. */

@@ -39,6 +39,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       remaining_checks integer not null default 0 check (remaining_checks >= 0),
       is_acknowledged boolean not null,
       subscription_hash bytea,
+      started_at timestamptz,
       expires_at timestamptz,
       renewal_product_id text,
       is_superseded boolean not null default false,

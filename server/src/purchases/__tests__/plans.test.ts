@@ -73,6 +73,15 @@ describe('with 5 Creator checks spent', () => {
     });
   });
 
+  it('keeps an upgrade when the renewal before it is recorded late', async () => {
+    const renewal = renewReceipt(receipt);
+    await user.submitReceipt(renewReceipt(renewal, { productId: 'studio' }));
+
+    const { account } = await user.submitReceipt(renewal);
+
+    expect(account).toMatchObject({ plan: 'studio', checkBalance: 150 });
+  });
+
   it('keeps a cancelled plan until its period ends', async () => {
     const period = {
       renewalProductId: null,

@@ -117,6 +117,7 @@ async function fetchLatestPeriod(
     ...convertTransaction(transaction, signedTransactionInfo),
     period: {
       subscriptionId: `apple/${transaction.environment}/${transaction.originalTransactionId}`,
+      startedAt: new Date(transaction.purchaseDate),
       expiresAt: new Date(
         Math.max(transaction.expiresDate, renewal.gracePeriodExpiresDate ?? 0),
       ),

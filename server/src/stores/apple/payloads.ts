@@ -12,6 +12,7 @@ export const transactionSchema = z.object({
   productId: productIdSchema,
   quantity: z.int().positive().default(1),
   appAccountToken: z.string().optional(),
+  purchaseDate: z.number(),
   expiresDate: z.number().optional(),
   revocationDate: z.number().optional(),
 });
