@@ -41,7 +41,10 @@ export async function verifyPurchase(
     .execute(transaction =>
       recordTransaction(transaction, storeTransaction, submitterId),
     );
-  if (result.status === 'granted' && !storeTransaction.isAcknowledged) {
+  // Google Play does not sell a pack again while an earlier one is unconsumed.
+  const isDelivered =
+    result.status === 'granted' || result.reason === 'already_redeemed';
+  if (isDelivered && !storeTransaction.isAcknowledged) {
     await acknowledgeTransaction(dependencies, storeTransaction);
   }
   return result;

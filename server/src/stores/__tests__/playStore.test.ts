@@ -13,12 +13,19 @@ beforeEach(async () => {
 });
 
 describe('packs', () => {
-  it('grants and consumes a paid pack', async () => {
-    const { purchase, receipt } = playStore.addPack('pack10', {
+  it('grants a paid pack', async () => {
+    const { receipt } = playStore.addPack('pack10', {
       obfuscatedExternalAccountId: user.userId,
     });
 
     expect((await user.submitReceipt(receipt)).account.checkBalance).toBe(10);
+  });
+
+  it('consumes a granted pack', async () => {
+    const { purchase, receipt } = playStore.addPack('pack10');
+
+    await user.submitReceipt(receipt);
+
     expect(purchase.consumptionState).toBe(1);
   });
 
@@ -97,8 +104,22 @@ describe('packs', () => {
     expect(purchase.consumptionState).toBe(1);
   });
 
+  it('consumes a pack that a deleted account left unconsumed', async () => {
+    const { purchase, receipt } = playStore.addPack('pack10');
+    playStore.state.failingMethods = ['POST'];
+    await user.submitReceipt(receipt);
+    await user.sendRequest('DELETE', '/account');
+    playStore.state.failingMethods = [];
+    const newUser = await server.signIn();
+
+    await newUser.submitReceipt(receipt);
+
+    expect(purchase.consumptionState).toBe(1);
+  });
+
   it('reuses its access token', async () => {
     await user.submitReceipt(playStore.addPack('pack10').receipt);
+    await user.submitReceipt(playStore.addPack('pack50').receipt);
 
     expect(playStore.state.tokenRequestCount).toBe(1);
   });
