@@ -122,9 +122,11 @@ export function createPurchaseService(
       const receipts = await billing
         .getUnfinishedReceipts()
         .catch(logUnlessRecoverable);
-      for (const receipt of receipts ?? []) {
-        await deliverReceipt(receipt);
+      if (!receipts) {
+        return;
       }
+      // All are submitted, so a receipt that keeps failing does not block the others.
+      await Promise.all(receipts.map(deliverReceipt));
       // If only the response was lost, Google Play no longer lists the receipt.
       if (activity.getValue()?.status === 'unverified') {
         activity.setValue(null);

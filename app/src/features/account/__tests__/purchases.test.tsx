@@ -166,8 +166,34 @@ describe('interruptions', () => {
     );
   });
 
+  it('keeps Retry for a paid purchase while the store is unreachable', async () => {
+    await payAndLoseConnection();
+    phone.network.setOnline(true);
+    jest
+      .spyOn(phone.billing, 'getUnfinishedReceipts')
+      .mockRejectedValue(new BillingError('network', 'No connection'));
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByRole('button', { name: 'Retry', busy: false }),
+    ).toBeOnTheScreen();
+  });
+
   it('grants at launch a purchase paid for just before a crash', async () => {
     await phone.billing.buy('pack50', user.userId);
+
+    await renderApp(phone);
+
+    expect(await screen.findByText('50 checks')).toBeOnTheScreen();
+  });
+
+  it('grants a purchase behind one that the store cannot confirm', async () => {
+    await phone.billing.buy('pack10', user.userId);
+    await phone.billing.buy('pack50', user.userId);
+    jest
+      .spyOn(server.dependencies.storeGateway, 'fetchTransaction')
+      .mockRejectedValueOnce(new Error('Unexpected status 404'));
 
     await renderApp(phone);
 
