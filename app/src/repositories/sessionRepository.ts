@@ -7,10 +7,13 @@ import type { RecordStore } from './recordStore';
 
 const ACCOUNT_ID = 'current';
 
-/** The deletion flag is kept beside the token, so that it outlives the erased records. */
+/** A pending deletion is kept beside the token, so that it outlives the erased records. */
 const credentialsDefinition = {
   name: 'credentials',
-  schema: z.object({ token: z.string(), isDeletionPending: z.boolean() }),
+  schema: z.object({
+    token: z.string(),
+    pendingDeletion: z.object({ isLocalDataErased: z.boolean() }).optional(),
+  }),
 };
 
 export type StoredSession =
@@ -21,7 +24,11 @@ export type StoredSession =
       readonly account: Account;
     }
   /** The token is kept only to delete the account. */
-  | { readonly status: 'deletion_pending'; readonly token: string };
+  | {
+      readonly status: 'deletion_pending';
+      readonly token: string;
+      readonly isLocalDataErased: boolean;
+    };
 
 /** Keeps the token in the keychain and the last known account in a record. */
 export interface SessionRepository {
@@ -44,11 +51,10 @@ export function createSessionRepository(
   }
 
   function saveCredentials(
-    token: string,
-    isDeletionPending: boolean,
+    credentials: z.infer<typeof credentialsDefinition.schema>,
   ): Promise<void> {
     return tokenStore.setToken(
-      serialiseRecord(credentialsDefinition, { token, isDeletionPending }),
+      serialiseRecord(credentialsDefinition, credentials),
     );
   }
 
@@ -61,9 +67,9 @@ export function createSessionRepository(
       if (!credentials) {
         return { status: 'signed_out' };
       }
-      const { token, isDeletionPending } = credentials;
-      if (isDeletionPending) {
-        return { status: 'deletion_pending', token };
+      const { token, pendingDeletion } = credentials;
+      if (pendingDeletion) {
+        return { status: 'deletion_pending', token, ...pendingDeletion };
       }
       const account = await accounts.getRecord(ACCOUNT_ID);
       if (!account) {
@@ -78,9 +84,12 @@ export function createSessionRepository(
       switch (session.status) {
         case 'signed_in':
           await saveAccount(session.account);
-          return saveCredentials(session.token, false);
+          return saveCredentials({ token: session.token });
         case 'deletion_pending':
-          return saveCredentials(session.token, true);
+          return saveCredentials({
+            token: session.token,
+            pendingDeletion: { isLocalDataErased: session.isLocalDataErased },
+          });
         case 'signed_out':
           await tokenStore.deleteToken();
           return accounts.deleteRecords([ACCOUNT_ID]);

@@ -40,9 +40,20 @@ export function createDeletionService(
     }
   }
 
+  /** Records each step, so that the next launch finishes the deletion after a crash. */
+  async function startDeletion(token: string): Promise<void> {
+    const session = { status: 'deletion_pending', token } as const;
+    await sessionService.setSession({ ...session, isLocalDataErased: false });
+    await eraseLocalData();
+    await sessionService.setSession({ ...session, isLocalDataErased: true });
+  }
+
   async function completePendingDeletion(): Promise<void> {
     const session = await sessionService.waitForSession();
     if (session.status === 'deletion_pending') {
+      if (!session.isLocalDataErased) {
+        await startDeletion(session.token);
+      }
       result.setValue(await deleteAccount(session.token));
       await sessionService.setSession({ status: 'signed_out' });
     }
@@ -51,12 +62,7 @@ export function createDeletionService(
   async function deleteAllData(): Promise<void> {
     const session = await sessionService.waitForSession();
     if ('token' in session) {
-      // Recorded first, so that the next launch finishes the deletion after a crash.
-      await sessionService.setSession({
-        status: 'deletion_pending',
-        token: session.token,
-      });
-      await eraseLocalData();
+      await startDeletion(session.token);
       await completePendingDeletion().catch(logUnlessRecoverable);
     } else {
       await sessionService.setSession({ status: 'signed_out' });

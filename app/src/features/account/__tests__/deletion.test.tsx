@@ -9,6 +9,7 @@ import { pressButton } from '../../../../../test/app/renderApp';
 import { storeComparison } from '../../../../../test/app/storedComparisons';
 import { dumpDatabase } from '../../../../../test/server/dumpDatabase';
 import { setUpTestServer } from '../../../../../test/server/testServer';
+import { createServices } from '../../../services/createServices';
 
 const server = setUpTestServer();
 let user;
@@ -29,13 +30,13 @@ async function hasAccount() {
   return (await dumpDatabase(server.database, 'accounts')).includes(user.email);
 }
 
-it('warns about unused checks and continued billing', async () => {
+it.each([
+  ['unused checks', /purchase history and 30 unused checks/],
+  ['continued billing', /Your Creator plan keeps billing/],
+])('warns about %s', async (_description, expectedText) => {
   await openDeletionSheet();
 
-  expect(
-    await screen.findByText(/purchase history and 30 unused checks/),
-  ).toBeOnTheScreen();
-  expect(screen.getByText(/Your Creator plan keeps billing/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('deletes nothing on Keep my data', async () => {
@@ -47,16 +48,24 @@ it('deletes nothing on Keep my data', async () => {
   expect(screen.queryByText('Delete my data?')).toBeNull();
 });
 
-it('clears the phone when signed out and says that an account needs sign-in', async () => {
-  const signedOutPhone = await createConnectedPhone(server);
-  const { trackA } = await storeComparison(signedOutPhone);
-  await openDeletionSheet(signedOutPhone);
+it('says that deleting an account needs sign-in when signed out', async () => {
+  await openDeletionSheet(await createConnectedPhone(server));
 
   await pressButton('Clear this phone');
 
   expect(
     await screen.findByText(/^Deleting an account needs sign-in/),
   ).toBeOnTheScreen();
+});
+
+it('clears the phone when signed out', async () => {
+  const signedOutPhone = await createConnectedPhone(server);
+  const { trackA } = await storeComparison(signedOutPhone);
+  await openDeletionSheet(signedOutPhone);
+
+  await pressButton('Clear this phone');
+
+  await screen.findByText('This phone is cleared');
   expect(await signedOutPhone.keyValueStore.getAllKeys()).toEqual([]);
   expect(await signedOutPhone.fileStore.hasFile(trackA.localUri)).toBe(false);
 });
@@ -73,6 +82,20 @@ it('does not claim to have deleted the account of an expired session', async () 
   expect(
     await screen.findByText(/^Deleting an account needs sign-in/),
   ).toBeOnTheScreen();
+});
+
+it('clears the phone at the next launch after an interrupted deletion', async () => {
+  const { trackA } = await storeComparison(phone);
+  jest
+    .spyOn(phone.keyValueStore, 'removeMany')
+    .mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(
+    createServices(phone).deletionService.deleteAllData(),
+  ).rejects.toThrow('Interrupted');
+
+  await createServices(phone).synchroniseAccount();
+
+  expect(await phone.fileStore.hasFile(trackA.localUri)).toBe(false);
 });
 
 describe('offline', () => {
@@ -95,6 +118,15 @@ describe('offline', () => {
 
     await screen.findByText('Your data is deleted');
     expect(await hasAccount()).toBe(false);
+  });
+
+  it('keeps a comparison that was made while the deletion was pending', async () => {
+    const { trackA } = await storeComparison(phone);
+    phone.network.setOnline(true);
+
+    await createServices(phone).synchroniseAccount();
+
+    expect(await phone.fileStore.hasFile(trackA.localUri)).toBe(true);
   });
 
   it('deletes the account and the token at the next launch', async () => {
