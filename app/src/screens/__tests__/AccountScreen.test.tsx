@@ -77,15 +77,20 @@ describe('balance', () => {
 });
 
 describe('session', () => {
-  it('revokes and forgets the token on Sign out', async () => {
+  it('deletes the stored token on Sign out', async () => {
     await openAccount(phone);
 
     await pressButton('Sign out');
 
-    expect(
-      await screen.findByLabelText('0 catalogue checks'),
-    ).toBeOnTheScreen();
+    await screen.findByLabelText('0 catalogue checks');
     expect(await phone.tokenStore.getToken()).toBeNull();
+  });
+
+  it('revokes the token on Sign out', async () => {
+    await openAccount(phone);
+
+    await pressButton('Sign out');
+
     await waitFor(async () =>
       expect((await user.sendRequest('GET', '/account')).status).toBe(401),
     );
