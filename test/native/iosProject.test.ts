@@ -5,7 +5,7 @@ import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
 
-import { APP_DIRECTORY, readText } from './appProject';
+import { APP_DIRECTORY, extractMatches, readText } from './appProject';
 
 const project = xcode
   .project(path.join(APP_DIRECTORY, 'ios/Akin.xcodeproj/project.pbxproj'))
@@ -28,6 +28,19 @@ it('compiles every source file', () => {
   expect(listFileNames(project.pbxSourcesBuildPhaseObj()).sort()).toEqual(
     sourceFileNames.sort(),
   );
+});
+
+it('exposes every Swift method that BillingModule.mm calls', () => {
+  const calledNames = extractMatches(
+    readText('ios/Akin/Billing/BillingModule.mm'),
+    /\[_billing (\w+)/g,
+  );
+  const exposedNames = extractMatches(
+    readText('ios/Akin/Billing/StoreKitBilling.swift'),
+    /@objc public func (\w+)/g,
+  );
+
+  expect(exposedNames.sort()).toEqual(calledNames.sort());
 });
 
 it('copies the fonts and the privacy manifest into the app', () => {
