@@ -5,23 +5,39 @@ import soloChanceModel from './soloChanceModel.json';
 export const MELODY_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [-0.5, 0],
+    [-0.8, 0],
     [0, 10],
-    [0.5, 24],
+    [0.5, 26],
     [1, 48],
-    [1.5, 70],
-    [2.5, 88],
-    [5, 97],
+    [1.5, 63],
+    [2.5, 77],
+    [4, 87],
+    [8, 95],
+    [25, 99],
   ],
   identityCurve: [
-    [0.5, 0],
-    [0.7, 88],
+    [0.15, 0],
+    [0.3, 55],
+    [0.5, 80],
+    [0.65, 90],
     [0.95, 100],
   ],
   minPassageSimilarity: 50,
 };
 
+/** Rises more slowly, because unaccompanied tunes that are only partly alike are already far beyond chance. */
 export const SOLO_MELODY_CALIBRATION: Calibration = {
   ...MELODY_CALIBRATION,
   chanceModel: soloChanceModel,
+  significanceCurve: [
+    [-0.8, 0],
+    [0, 10],
+    [0.5, 26],
+    [1, 46],
+    [1.5, 56],
+    [2.5, 66],
+    [5, 78],
+    [10, 88],
+    [25, 97],
+  ],
 };

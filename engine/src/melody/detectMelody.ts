@@ -1,9 +1,72 @@
-import { findSteadyRuns } from './findSteadyRuns';
+import type { AnalysisContext } from '../inference/analysisContext';
+import { computeSum } from '../math/statistics';
+import {
+  findSteadyRuns,
+  SUNG_NOTE_TOLERANCE_SEMITONES,
+} from './findSteadyRuns';
 
-export function detectMelody(pitches: Float32Array): boolean {
-  const held = findSteadyRuns(pitches).filter(note => note.length >= 4);
-  return (
-    held.length >= 5 &&
-    new Set(held.map(note => Math.round(note.pitch))).size >= 3
+/** The further a note strays from its pitch, the longer it must last to be unlike a spoken syllable. */
+const NOTE_CRITERIA = {
+  played: { toleranceSemitones: 0.08, minFrameCount: 3 },
+  sung: { toleranceSemitones: SUNG_NOTE_TOLERANCE_SEMITONES, minFrameCount: 6 },
+  wideVibrato: { toleranceSemitones: 2, minFrameCount: 16 },
+};
+/** Voiced frames that are judged together: 6 s. */
+const SECTION_SIZE_FRAMES = 188;
+const MIN_NOTE_SHARE = 0.3;
+/** 1 s. */
+const MIN_NOTE_FRAME_COUNT = 31;
+const MIN_RANGE_SEMITONES = 2.6;
+/** Low enough for a rapped song with a sung hook. */
+const MIN_MELODIC_SECTION_SHARE = 0.1;
+
+/** True if enough of `pitches` (0 when unvoiced) consists of held notes of different pitches. */
+export async function detectMelody(
+  pitches: Float32Array,
+  context: AnalysisContext,
+): Promise<boolean> {
+  const voicedFrames: number[] = [];
+  for (let frame = 0; frame < pitches.length; frame++) {
+    if (pitches[frame] > 0) {
+      voicedFrames.push(frame);
+    }
+  }
+  if (voicedFrames.length < MIN_NOTE_FRAME_COUNT) {
+    return false;
+  }
+  const sectionCount = Math.max(
+    1,
+    Math.floor(voicedFrames.length / SECTION_SIZE_FRAMES),
+  );
+  const sectionSize = Math.floor(voicedFrames.length / sectionCount);
+  let melodicSectionCount = 0;
+  for (let index = 0; index < sectionCount; index++) {
+    const section = pitches.subarray(
+      voicedFrames[index * sectionSize],
+      voicedFrames[(index + 1) * sectionSize - 1] + 1,
+    );
+    melodicSectionCount += isMelodic(section, sectionSize) ? 1 : 0;
+    if (melodicSectionCount >= MIN_MELODIC_SECTION_SHARE * sectionCount) {
+      return true;
+    }
+    await context.yieldIfNeeded();
+  }
+  return false;
+}
+
+function isMelodic(pitches: Float32Array, voicedFrameCount: number): boolean {
+  return Object.values(NOTE_CRITERIA).some(
+    ({ toleranceSemitones, minFrameCount }) => {
+      const notes = findSteadyRuns(pitches, toleranceSemitones).filter(
+        run => run.length >= minFrameCount,
+      );
+      const notePitches = notes.map(note => note.pitch);
+      return (
+        computeSum(notes.map(note => note.length)) >=
+          Math.max(MIN_NOTE_FRAME_COUNT, MIN_NOTE_SHARE * voicedFrameCount) &&
+        Math.max(...notePitches) - Math.min(...notePitches) >=
+          MIN_RANGE_SEMITONES
+      );
+    },
   );
 }

@@ -25,16 +25,15 @@ export async function extractMelody(
         await context.runModel('melody_spectrogram', { samples, rmsLevel }),
       ),
   );
-  return describeLead(selectLead(outputs), context);
-}
-
-export async function describeLead(
-  lead: Lead,
-  context: AnalysisContext,
-): Promise<MelodyFeatures> {
+  const lead = selectLead(outputs);
   const contour = await buildContour(await poolSteps(lead, context), context);
   await context.yieldIfNeeded();
   const pitches = getVoicedPitches(lead);
-  await context.yieldIfNeeded();
-  return { hasMelody: detectMelody(pitches), hopMs: HOP_MS, pitches, contour };
+  const hasMelody = await detectMelody(pitches, context);
+  return {
+    hasMelody,
+    hopMs: HOP_MS,
+    pitches: hasMelody ? pitches : pitches.fill(0),
+    contour,
+  };
 }

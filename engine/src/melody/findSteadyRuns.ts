@@ -1,4 +1,5 @@
-const MAX_DEVIATION_SEMITONES = 0.7;
+/** How far a sung note strays from its mean pitch. */
+export const SUNG_NOTE_TOLERANCE_SEMITONES = 0.7;
 
 export interface SteadyRun {
   readonly startIndex: number;
@@ -8,14 +9,17 @@ export interface SteadyRun {
 }
 
 /** Divides `pitches`, in which 0 is a rest, into runs that stay near their mean pitch. */
-export function findSteadyRuns(pitches: Float32Array): SteadyRun[] {
+export function findSteadyRuns(
+  pitches: Float32Array,
+  toleranceSemitones = SUNG_NOTE_TOLERANCE_SEMITONES,
+): SteadyRun[] {
   const runs: SteadyRun[] = [];
   let startIndex = 0;
   while (startIndex < pitches.length) {
     let pitch = pitches[startIndex];
     let length = 1;
     while (
-      Math.abs(pitches[startIndex + length] - pitch) <= MAX_DEVIATION_SEMITONES
+      Math.abs(pitches[startIndex + length] - pitch) <= toleranceSemitones
     ) {
       pitch += (pitches[startIndex + length] - pitch) / (length + 1);
       length++;

@@ -2,6 +2,7 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
+import { computeSum } from '../math/statistics';
 import type {
   DimensionMatch,
   PassageCandidate,
@@ -14,6 +15,9 @@ import type { MelodyFeatures } from './melodyFeatures';
 import { HOP_MS, STEP_HOP_FRAMES } from './parameters';
 import { computeSelfScore } from './scoreSteps';
 import { selectPhrases } from './selectPhrases';
+
+/** Unrelated tunes match better the more clearly each is tracked. Fitted to unrelated pairs. */
+const CLARITY_EXPONENT = 0.6;
 
 /**
  * Finds regions with similar interval sequences and aligns each in its best transposition.
@@ -38,31 +42,43 @@ export async function matchMelody(
     regions,
     scopeProgress(context, 0.3, 1),
   );
+  const scale =
+    (computeClarity(a.contour) * computeClarity(b.contour)) **
+    -CLARITY_EXPONENT;
   const candidates: PassageCandidate[] = [];
   for (const { path, score } of selectPhrases(
     a.contour,
     b.contour,
     alignments,
   )) {
-    candidates.push({ ...locateSpan(a, b, path), statistic: score });
+    candidates.push({ ...locateSpan(a, b, path), statistic: scale * score });
     await context.yieldIfNeeded();
   }
   return {
-    statistic: alignments[0].score,
-    maxStatistic: Math.sqrt(
-      computeSelfScore(a.contour) * computeSelfScore(b.contour),
-    ),
+    statistic: scale * alignments[0].score,
+    maxStatistic:
+      scale *
+      Math.sqrt(computeSelfScore(a.contour) * computeSelfScore(b.contour)),
     comparedMsA: computeWeightedDurationMs(a.contour),
     comparedMsB: computeWeightedDurationMs(b.contour),
     candidates,
   };
 }
 
+/** Returns the mean confidence outside rests, from 0 to 1. */
+function computeClarity({ confidences }: Contour): number {
+  return computeDotProduct(confidences, confidences) / computeSum(confidences);
+}
+
 /** Rests and drones add little, since they cannot match by chance either. */
 function computeWeightedDurationMs({ confidences, weights }: Contour): number {
-  let stepCount = 0;
-  for (let step = 0; step < weights.length; step++) {
-    stepCount += confidences[step] * weights[step];
+  return computeDotProduct(confidences, weights) * STEP_HOP_FRAMES * HOP_MS;
+}
+
+function computeDotProduct(left: Float32Array, right: Float32Array): number {
+  let sum = 0;
+  for (let index = 0; index < left.length; index++) {
+    sum += left[index] * right[index];
   }
-  return stepCount * STEP_HOP_FRAMES * HOP_MS;
+  return sum;
 }
