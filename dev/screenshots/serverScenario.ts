@@ -1,4 +1,4 @@
-import { createTemporaryDatabase } from '@akin/server';
+import { createTemporaryDatabase, startWorker } from '@akin/server';
 
 import { startLocalServer, type LocalServer } from '../server/startLocalServer';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -35,6 +35,7 @@ export function createServerScenario(
           },
         },
       );
+      const worker = await startWorker(server.dependencies);
       await page.route('**/api/**', route =>
         isOnline
           ? route.continue({
@@ -66,6 +67,7 @@ export function createServerScenario(
           },
         });
       } finally {
+        await worker.stop();
         await server.close();
         await database.drop();
       }

@@ -54,7 +54,7 @@ export function CheckForm({
       return 'Add the song that you want to check.';
     }
     if (!hasConsent) {
-      return 'Tick the box to allow the upload.';
+      return 'Tick the box under your balance to continue.';
     }
     return isSoloMelody === undefined
       ? 'Listening to the song on this phone…'
@@ -97,7 +97,7 @@ export function CheckForm({
           <Notice
             icon={faMicrophone}
             title="This sounds hummed"
-            message="The search is made for full recordings and often misses a hummed tune. It still costs 1 check."
+            message="The search is made for full recordings and can easily miss a hummed tune. It still costs a check."
           />
         )}
         <View>

@@ -138,5 +138,10 @@ function PausedCheck({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingTop: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingBottom: SPACING.xl,
+  },
 });

@@ -33,7 +33,7 @@ export function DeleteCheckButton({
       <ConfirmationSheet
         isVisible={isConfirming}
         title="Delete this check?"
-        message="Its results go with it, and so does Akin’s copy of the song if nothing else uses it. Searching again costs 1 check."
+        message="Its results go with it, and so does Akin’s copy of the song if nothing else uses it. Searching again costs a check."
         error={deletion.errorCode && describeError(deletion.errorCode).title}
         cancelLabel="Keep"
         confirmLabel="Delete"

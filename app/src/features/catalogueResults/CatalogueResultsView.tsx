@@ -22,7 +22,8 @@ function describeResults(
   return closeCount > 0
     ? {
         title: `${formatCount(closeCount, 'song')} like\n${trackTitle}`,
-        description: 'Scored from 0 to 100, as in a comparison.',
+        description:
+          'Scored from 0 to 100, as in a comparison.\nPlay a song to compare it closely.',
       }
     : {
         title: 'Nothing close found',

@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { RoundIcon } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
 import type { SavedCheck } from '../../repositories/catalogueCheck';
+import { useAccount } from '../../state/account';
 import { useServices } from '../../state/services';
 import { useRequestAction } from '../../state/useRequestAction';
 import { SPACING, useIsLargeText, useIsSmallScreen } from '../../theme';
@@ -93,6 +94,7 @@ function ResultDetails({
 }: ResultProps & { readonly player: PreviewPlayer }): ReactElement {
   const navigation = useNavigation();
   const { previewService } = useServices();
+  const account = useAccount();
   const { title } = check.results[resultIndex];
   const comparison = useRequestAction(async () => {
     const comparisonId = await previewService.comparePreview(
@@ -105,14 +107,19 @@ function ResultDetails({
   });
 
   if (player.errorCode) {
+    const needsSignIn = player.errorCode === 'invalid_session' && !account;
     return (
       <>
         <Notice {...describeRequestError(player.errorCode, title)} />
         <Button
           variant="secondary"
           size="small"
-          label="Retry"
-          onPress={player.togglePlayback}
+          label={needsSignIn ? 'Sign in' : 'Retry'}
+          onPress={
+            needsSignIn
+              ? () => navigation.navigate('SignIn')
+              : player.togglePlayback
+          }
         />
       </>
     );

@@ -35,7 +35,7 @@ function describeStep(
   switch (step) {
     case 'consent':
       return {
-        title: 'Look up these songs?',
+        title: 'Name these songs?',
         description: `${sentData} will leave this phone. Your audio stays here.`,
       };
     case 'working':

@@ -22,7 +22,7 @@ beforeEach(() => {
 async function openNameSongs(result = {}) {
   const phone = await openConnectedResults(server, undefined, result);
   await pressButton('Name songs');
-  await screen.findByText('Look up these songs?');
+  await screen.findByText('Name these songs?');
   return phone;
 }
 

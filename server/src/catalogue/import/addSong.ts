@@ -9,7 +9,7 @@ import type { CatalogueDatabase } from '../database/schema';
 import { findSongId, type SongName } from '../database/songs';
 import { identifySong } from '../search/identifySong';
 
-interface NewSong extends SongName, SearchKeys {
+export interface NewSong extends SongName, SearchKeys {
   readonly sha256: Buffer;
   readonly features: Uint8Array;
   readonly audio: Uint8Array;

@@ -3,20 +3,38 @@ import { createReadStream } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { pipeline } from 'node:stream/promises';
 
-import { TrackError } from '@akin/engine';
+import { TrackError, type TrackErrorCode } from '@akin/engine';
 import pLimit from 'p-limit';
 
-import type { AnalysisPool } from '../analysisPool';
+import { extractFileFeatures, type AnalysisPool } from '../analysisPool';
 import type { CatalogueDatabase } from '../database/schema';
 import { findSongId } from '../database/songs';
 import { encodePreviewAudio } from '../previewAudio';
-import { addSong } from './addSong';
-import { getSongName, SongSourceError, type SongSource } from './songSources';
+import { addSong, type NewSong } from './addSong';
+import { getSongName, type SongSource } from './songSources';
 
-export type ImportOutcome =
+type ImportOutcome =
   | { readonly status: 'imported' | 'duplicate' }
   /** `message` names the file and the cause. */
   | { readonly status: 'rejected'; readonly message: string };
+
+const TRACK_ERROR_CAUSES: Readonly<Record<TrackErrorCode, string>> = {
+  too_short: 'it is under 10 seconds',
+  too_long: 'it is over 15 minutes',
+  unreadable: 'it is not readable MP3, M4A, WAV or FLAC audio',
+  silent: 'it is silent',
+};
+
+/** A failure of one file. Unlike a database error, it does not stop the import. */
+class SourceError extends Error {}
+
+function throwSourceError(cause: Error): never {
+  throw new SourceError(
+    cause instanceof TrackError
+      ? TRACK_ERROR_CAUSES[cause.code]
+      : cause.message,
+  );
+}
 
 /**
  * Starts importing `sources` and returns one promise for each. Every song is committed
@@ -28,47 +46,47 @@ export function importSongs(
   sources: readonly SongSource[],
 ): Promise<ImportOutcome>[] {
   const limitConcurrency = pLimit(2 * availableParallelism());
+  // Writes that waited for the catalogue's lock would use up the connection pool.
+  const enqueueWrite = pLimit(1);
+
+  async function importSong(source: SongSource): Promise<ImportOutcome> {
+    const sha256 = await hashFile(source.filePath).catch(throwSourceError);
+    if ((await findSongId(database, sha256)) !== null) {
+      return { status: 'duplicate' };
+    }
+    const song = await analyseSource(pool, source).catch(throwSourceError);
+    const isAdded = await enqueueWrite(addSong, database, { ...song, sha256 });
+    return { status: isAdded ? 'imported' : 'duplicate' };
+  }
+
   return sources.map(source =>
-    limitConcurrency(() => importSong(database, pool, source)).catch(error => {
-      if (error instanceof SongSourceError || error instanceof TrackError) {
-        return {
-          status: 'rejected',
-          message: `${source.filePath}: ${error.message}`,
-        };
+    limitConcurrency(importSong, source).catch(error => {
+      if (!(error instanceof SourceError)) {
+        throw error;
       }
-      throw error;
+      return {
+        status: 'rejected',
+        message: `${source.filePath}: ${error.message}`,
+      };
     }),
   );
 }
 
-async function importSong(
-  database: CatalogueDatabase,
-  pool: AnalysisPool,
-  source: SongSource,
-): Promise<ImportOutcome> {
-  const sha256 = await hashFile(source.filePath);
-  if ((await findSongId(database, sha256)) !== null) {
-    return { status: 'duplicate' };
-  }
-  const name = await getSongName(source);
-  const features = await pool.runTask('analyseFile', source.filePath);
-  if ('errorCode' in features) {
-    return { status: 'rejected', message: features.message };
-  }
-  const entry = await pool.runTask('createIndexEntry', features);
-  const audio = await encodePreviewAudio(source.filePath);
-  const isAdded = await addSong(database, { ...name, ...entry, sha256, audio });
-  return { status: isAdded ? 'imported' : 'duplicate' };
-}
-
 async function hashFile(filePath: string): Promise<Buffer> {
   const hash = createHash('sha256');
-  try {
-    await pipeline(createReadStream(filePath), hash);
-  } catch (error) {
-    throw new SongSourceError(
-      `it cannot be read (${(error as NodeJS.ErrnoException).code})`,
-    );
-  }
+  await pipeline(createReadStream(filePath), hash);
   return hash.digest();
+}
+
+async function analyseSource(
+  pool: AnalysisPool,
+  source: SongSource,
+): Promise<Omit<NewSong, 'sha256'>> {
+  const name = await getSongName(source);
+  const features = await extractFileFeatures(pool, source.filePath);
+  return {
+    ...name,
+    ...(await pool.runTask('createIndexEntry', features)),
+    audio: await encodePreviewAudio(source.filePath),
+  };
 }

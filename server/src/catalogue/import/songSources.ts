@@ -20,9 +20,6 @@ export interface SongSource {
   readonly name?: SongName;
 }
 
-/** A file that cannot be imported. The import continues without it. */
-export class SongSourceError extends Error {}
-
 /** Lists the audio files under a directory, or the rows of a CSV file. */
 export async function listSongSources(
   inputPath: string,
@@ -45,7 +42,7 @@ export async function listSongSources(
   }));
 }
 
-/** Returns the title and artist, each on one line. Throws a `SongSourceError` or a `TrackError`. */
+/** Returns the title and artist, each on one line. Throws if either is missing. */
 export async function getSongName({
   filePath,
   name,
@@ -58,7 +55,7 @@ export async function getSongName({
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim();
     if (!value) {
-      throw new SongSourceError(
+      throw new Error(
         name
           ? `its row has no ${fieldName}`
           : `it has no ${fieldName} tag; tag it or list it in a CSV file`,
