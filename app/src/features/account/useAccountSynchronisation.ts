@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { logUnlessRecoverable } from '../../services/account/recoverableErrors';
+import { addForegroundListener } from '../../services/addForegroundListener';
 import { useSession } from '../../state/account';
 import { useServices } from '../../state/services';
 
@@ -28,18 +28,13 @@ export function useAccountSynchronisation(): void {
       synchroniseAccount().catch(logUnlessRecoverable);
     }
 
-    synchroniseInBackground();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        synchroniseInBackground();
-      }
-    });
+    const removeListener = addForegroundListener(synchroniseInBackground);
     const retryTimer =
       status === 'deletion_pending'
         ? setInterval(synchroniseInBackground, DELETION_RETRY_INTERVAL_MS)
         : undefined;
     return () => {
-      subscription.remove();
+      removeListener();
       clearInterval(retryTimer);
     };
   }, [status, synchroniseAccount]);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { addForegroundListener } from '../../services/addForegroundListener';
 import { logError } from '../../services/errors';
 import { useAccount } from '../../state/account';
 import { useServices } from '../../state/services';
@@ -10,13 +10,11 @@ export function useCheckResumption(): void {
   const { checkService } = useServices();
   const userId = useAccount()?.userId;
 
-  useEffect(() => {
-    checkService.resumeChecks().catch(logError);
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
+  useEffect(
+    () =>
+      addForegroundListener(() => {
         checkService.resumeChecks().catch(logError);
-      }
-    });
-    return () => subscription.remove();
-  }, [checkService, userId]);
+      }),
+    [checkService, userId],
+  );
 }
