@@ -1,17 +1,22 @@
 import type { Calibration } from '../calibration/scoreMatch';
 import chanceModel from './chanceModel.json';
 
+/**
+ * Audio is either shared or not, and this value can set the whole score. It stays
+ * near 0 through the range of chance and of covers, then rises steeply to 80.
+ */
 export const SHARED_AUDIO_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [0.15, 0],
-    [0.22, 80],
-    [0.5, 95],
+    [2, 0],
+    [3.1, 20],
+    [3.5, 80],
+    [8, 90],
+    [16, 97],
   ],
   identityCurve: [
-    [0.5, 0],
-    [0.6, 90],
-    [0.7, 100],
+    [0.6, 0],
+    [0.65, 100],
   ],
   minPassageSimilarity: 80,
 };

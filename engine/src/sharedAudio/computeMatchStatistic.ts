@@ -6,19 +6,30 @@ import { SEGMENT_FRAME_COUNT } from './parameters';
 
 /** Evidence grows with length up to 4 s. Beyond that, a faithful cover would gain as much as a sample. */
 const WINDOW_FRAME_COUNT = 2 * SEGMENT_FRAME_COUNT;
-/** Timing errors are averaged over about one note. */
+/** Deviations are measured between means over about one note. */
 const NOTE_FRAME_COUNT = 9;
 
-/** Penalty by timing deviation. Other sounds mixed over a sample cause a deviation of about 0.04. */
+/**
+ * Penalty by the deviation of timing: a copy keeps its timing, and a performer does not.
+ * Other sounds mixed over a sample cause a deviation of about 0.04.
+ */
 const TIMING_PENALTY_CURVE: Curve = [
   [0.055, 0],
   [0.11, 0.15],
   [0.2, 1],
 ];
+/** Penalty by the deviation of similarity. One sampled instrument in two tunes matches on some notes and not on the rest. */
+const UNEVENNESS_PENALTY_CURVE: Curve = [
+  [0.14, 0],
+  [0.26, 0.18],
+];
 /** Similarity that two performances of the same notes can reach, by density. Pure tones have little else to differ in. */
 const PERFORMANCE_SIMILARITY_CURVE: Curve = [
   [0.55, 0.8],
-  [0.66, 0],
+  [0.6, 0.55],
+  [0.64, 0.14],
+  [0.68, 0.09],
+  [0.72, 0],
 ];
 
 /**
@@ -29,10 +40,15 @@ export async function computeMatchStatistic(
   frames: readonly FrameComparison[],
   context: AnalysisContext,
 ): Promise<number> {
-  const timingPenalty = evaluateCurve(
-    TIMING_PENALTY_CURVE,
-    computeTimingDeviation(frames),
-  );
+  const penalty =
+    evaluateCurve(
+      TIMING_PENALTY_CURVE,
+      computeNoteDeviation(frames, 'timingError'),
+    ) +
+    evaluateCurve(
+      UNEVENNESS_PENALTY_CURVE,
+      computeNoteDeviation(frames, 'similarity'),
+    );
   const lastStartIndex = Math.max(0, frames.length - WINDOW_FRAME_COUNT);
   let statistic = 0;
   for (
@@ -41,10 +57,7 @@ export async function computeMatchStatistic(
     startIndex += SEGMENT_FRAME_COUNT
   ) {
     const window = frames.slice(startIndex, startIndex + WINDOW_FRAME_COUNT);
-    statistic = Math.max(
-      statistic,
-      computeWindowStatistic(window, timingPenalty),
-    );
+    statistic = Math.max(statistic, computeWindowStatistic(window, penalty));
     await context.yieldIfNeeded();
   }
   return statistic;
@@ -52,7 +65,7 @@ export async function computeMatchStatistic(
 
 function computeWindowStatistic(
   frames: readonly FrameComparison[],
-  timingPenalty: number,
+  penalty: number,
 ): number {
   let similaritySum = 0;
   let densitySum = 0;
@@ -69,18 +82,20 @@ function computeWindowStatistic(
   const similarity =
     (similaritySum / activeFrameCount - baseline) / (1 - baseline);
   return (
-    (similarity - timingPenalty) *
-    Math.sqrt(activeFrameCount / WINDOW_FRAME_COUNT)
+    (similarity - penalty) * Math.sqrt(activeFrameCount / WINDOW_FRAME_COUNT)
   );
 }
 
-/** Standard deviation of the timing error from note to note. A copy keeps its timing, and a performer does not. */
-function computeTimingDeviation(frames: readonly FrameComparison[]): number {
+/** Standard deviation of `field` from note to note. */
+function computeNoteDeviation(
+  frames: readonly FrameComparison[],
+  field: keyof FrameComparison,
+): number {
   const noteCount = Math.floor(frames.length / NOTE_FRAME_COUNT);
   const noteErrors = new Float64Array(noteCount);
   for (let index = 0; index < noteCount * NOTE_FRAME_COUNT; index++) {
     noteErrors[Math.floor(index / NOTE_FRAME_COUNT)] +=
-      frames[index].timingError / NOTE_FRAME_COUNT;
+      frames[index][field] / NOTE_FRAME_COUNT;
   }
   const mean = computeMean(noteErrors);
   return Math.sqrt(computeMean(noteErrors.map(error => (error - mean) ** 2)));
