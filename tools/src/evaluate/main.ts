@@ -4,6 +4,7 @@ import type { Metric } from './metrics';
 import { evaluateCatalogue } from './sections/catalogue';
 import { evaluateHarmony } from './sections/harmony';
 import { evaluateMelody } from './sections/melody';
+import { evaluateNaming } from './sections/naming';
 import { evaluateOtherVersion } from './sections/otherVersion';
 import { evaluateRhythm } from './sections/rhythm';
 import { evaluateScore } from './sections/score';
@@ -21,6 +22,7 @@ const SECTIONS: Readonly<
   other_version: evaluateOtherVersion,
   score: evaluateScore,
   catalogue: evaluateCatalogue,
+  naming: evaluateNaming,
 };
 
 const NAME_COLUMN_WIDTH = 60;
