@@ -23,9 +23,9 @@ export async function readCsvFile<Column extends string>(
   filePath: string,
   columns: readonly Column[],
 ): Promise<CsvRow<Column>[]> {
-  const lines = new TextDecoder()
-    .decode(await readFile(filePath))
-    .split(/\r\n|\r|\n/);
+  const lines = decodeText(await readFile(filePath), filePath).split(
+    /\r\n|\r|\n/,
+  );
   const { lineIndex, delimiter, names } = findHeader(lines, columns, filePath);
 
   return parseRecords(lines, lineIndex, delimiter, filePath)
@@ -48,6 +48,17 @@ export async function readCsvFile<Column extends string>(
         values: Object.fromEntries(entries) as Record<Column, string>,
       };
     });
+}
+
+function decodeText(bytes: Uint8Array, filePath: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new CsvFormatError(
+      `${filePath} is not UTF-8 text; save it as "CSV UTF-8"`,
+      { cause: error },
+    );
+  }
 }
 
 function findHeader(

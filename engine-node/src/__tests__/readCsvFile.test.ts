@@ -49,6 +49,11 @@ it.each([
     'path_a,path_b\nHello, you.mp3,b.mp3',
     'line 2: expected 2 cells, received 3',
   ],
+  [
+    'Windows-1252 text',
+    Buffer.from('path_a,path_b\né,b', 'latin1'),
+    'save it as "CSV UTF-8"',
+  ],
   ['an unclosed quote', 'path_a,path_b\n"a,b', 'Quote Not Closed'],
 ])('names the cause for %s', async (_, text, expectedMessage) => {
   await expect(readText(text)).rejects.toThrow(expectedMessage);
