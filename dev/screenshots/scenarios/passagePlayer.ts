@@ -57,8 +57,8 @@ const RHYTHM_PASSAGE: Passage = {
   },
 };
 
-/** Delays the sound by an hour, so that the player stays in its playing state at one position. */
-export function holdPlayback({ page }: ScenarioContext): Promise<void> {
+/** Delays the pitch shifter by an hour, so that the player stays in its playing state once it reaches B. */
+function holdPlayback({ page }: ScenarioContext): Promise<void> {
   return page.evaluate(() => {
     const { audioOutput } = window.akin.capabilities;
     const { openSession } = audioOutput;

@@ -6,7 +6,6 @@ import {
 
 import type { Scenario, ScenarioContext } from '../scenario';
 import { openResults } from './openResults';
-import { holdPlayback } from './passagePlayer';
 import { chooseFile, readExampleFile } from './steps';
 
 /** A dimension without a value is not measured. */
@@ -167,8 +166,8 @@ export const resultsScenarios: Scenario[] = [
       await context.pressButton('Compare');
       await context.waitForText('What is alike');
       await context.captureState('score');
-      await holdPlayback(context);
       await context.page.getByRole('link').first().click();
+      await context.pressButton('Pause passage');
       await context.page
         .getByText('Preparing audio')
         .waitFor({ state: 'hidden' });

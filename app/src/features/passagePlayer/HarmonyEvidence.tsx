@@ -1,6 +1,10 @@
-import { formatCount } from '@akin/engine';
+import { formatCount, type EvidenceChord } from '@akin/engine';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { formatAccidentals, Notation } from '../../components/Notation';
 import { Text } from '../../components/Text';
@@ -54,29 +58,19 @@ export function HarmonyEvidence({
             Math.max(MIN_NAMED_CHORD_MS, shortestChordMs)
           }
           progress={progress}
-          renderContent={width =>
+          renderContent={(width, scrollX) =>
             SIDES.map(side => (
               <View key={side} style={styles.lane}>
                 {chords[side].map(({ chord, start, end, isShared }) => (
-                  <View
+                  <ChordCell
                     key={start}
-                    style={[
-                      styles.chord,
-                      {
-                        left: start * width,
-                        width: (end - start) * width,
-                        borderColor: colors.axis,
-                      },
-                    ]}
-                  >
-                    <Text
-                      variant="subheading"
-                      color={isShared ? 'accent' : 'foreground'}
-                      style={{ width: nameWidth }}
-                    >
-                      <Notation text={chord} />
-                    </Text>
-                  </View>
+                    chord={chord}
+                    isShared={isShared}
+                    left={start * width}
+                    width={(end - start) * width}
+                    nameWidth={nameWidth}
+                    scrollX={scrollX}
+                  />
                 ))}
               </View>
             ))
@@ -94,6 +88,45 @@ export function HarmonyEvidence({
         </View>
       </View>
     </>
+  );
+}
+
+interface ChordCellProps extends Pick<EvidenceChord, 'chord' | 'isShared'> {
+  readonly left: number;
+  readonly width: number;
+  readonly nameWidth: number;
+  readonly scrollX: DerivedValue<number>;
+}
+
+/** The name stays in view while the start of its cell slides out. */
+function ChordCell({
+  chord,
+  isShared,
+  left,
+  width,
+  nameWidth,
+  scrollX,
+}: ChordCellProps): ReactElement {
+  const nameStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: Math.max(
+          0,
+          Math.min(scrollX.value - left, width - nameWidth),
+        ),
+      },
+    ],
+  }));
+  return (
+    <View
+      style={[styles.chord, { left, width, borderColor: useColors().axis }]}
+    >
+      <Animated.View style={[{ width: nameWidth }, nameStyle]}>
+        <Text variant="subheading" color={isShared ? 'accent' : 'foreground'}>
+          <Notation text={chord} />
+        </Text>
+      </Animated.View>
+    </View>
   );
 }
 

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -17,7 +19,11 @@ interface TimelineProps {
   /** The width at which the content is legible. */
   readonly minContentWidth: number;
   readonly progress: SharedValue<number>;
-  readonly renderContent: (contentWidth: number) => ReactNode;
+  /** `scrollX` is how far the content has slid to the left. */
+  readonly renderContent: (
+    contentWidth: number,
+    scrollX: DerivedValue<number>,
+  ) => ReactNode;
 }
 
 /**
@@ -37,10 +43,11 @@ export function Timeline({
   const spanX = toChartFraction(0) * width;
   const spanWidth = width - 2 * spanX;
   const contentWidth = Math.max(spanWidth, minContentWidth);
+  const scrollX = useDerivedValue(
+    () => progress.value * (contentWidth - spanWidth),
+  );
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: spanX - progress.value * (contentWidth - spanWidth) },
-    ],
+    transform: [{ translateX: spanX - scrollX.value }],
   }));
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [
@@ -65,7 +72,7 @@ export function Timeline({
       <Animated.View
         style={[styles.layer, { width: contentWidth }, contentStyle]}
       >
-        {width > 0 && renderContent(contentWidth)}
+        {width > 0 && renderContent(contentWidth, scrollX)}
       </Animated.View>
       <Animated.View
         style={[

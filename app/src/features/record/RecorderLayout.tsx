@@ -3,7 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { SPACING, useColors, useIsSmallScreen } from '../../theme';
+import {
+  SPACING,
+  useColors,
+  useIsLargeText,
+  useIsSmallScreen,
+} from '../../theme';
 
 interface RecorderLayoutProps {
   readonly statusLabel: string;
@@ -26,6 +31,9 @@ export function RecorderLayout({
   buttons,
 }: RecorderLayoutProps): ReactElement {
   const colors = useColors();
+  // With large text the buttons come first, so that Stop needs no scrolling.
+  const isLargeText = useIsLargeText();
+  const buttonRow = <View style={styles.buttons}>{buttons}</View>;
   return (
     <View style={styles.layout}>
       <View style={styles.centred}>
@@ -41,9 +49,10 @@ export function RecorderLayout({
           {formatTime(durationMs)}
         </Text>
       </View>
+      {isLargeText && buttonRow}
       {renderWaveform(useIsSmallScreen() ? 64 : 130)}
       <View style={styles.details}>{children}</View>
-      <View style={styles.buttons}>{buttons}</View>
+      {!isLargeText && buttonRow}
     </View>
   );
 }

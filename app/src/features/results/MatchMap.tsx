@@ -19,6 +19,7 @@ import { TrackCaption } from '../charts/TrackCaption';
 import {
   createRibbonPath,
   findRibbonIndex,
+  getRibbonOpacity,
   listRibbons,
   type Ribbon,
 } from './ribbons';
@@ -115,9 +116,6 @@ function Ribbons({
     width,
     height: drawnHeight.value,
   }));
-  // The closest passage stands out, and the others stay translucent however many overlap.
-  const getOpacity = (index: number): number =>
-    index === 0 ? 0.3 : Math.min(0.15, 0.6 / ribbons.length);
 
   useEffect(() => {
     drawnHeight.set(
@@ -139,7 +137,7 @@ function Ribbons({
           <Path
             key={index}
             path={createRibbonPath(ribbon, width, RIBBON_HEIGHT)}
-            opacity={getOpacity(index)}
+            opacity={getRibbonOpacity(ribbon, index)}
           />
         ))}
       </Group>

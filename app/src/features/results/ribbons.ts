@@ -28,6 +28,13 @@ export function listRibbons(result: ComparisonResult): Ribbon[] {
   );
 }
 
+/** Wide ribbons are paler, so that narrow ones show through them. The closest passage is stronger. */
+export function getRibbonOpacity({ A }: Ribbon, passageIndex: number): number {
+  return (
+    (passageIndex === 0 ? 0.6 : 0.4) * (1 - 0.8 * Math.sqrt(A.end - A.start))
+  );
+}
+
 /** Returns the outline of `ribbon` as an SVG path. */
 export function createRibbonPath(
   { A, B }: Ribbon,

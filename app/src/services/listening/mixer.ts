@@ -11,8 +11,8 @@ import type { Clip } from './clip';
 import { createSourceFactory } from './clipSources';
 import type { Pair, Side } from './sides';
 
-/** Time for scheduled events to reach the audio thread. */
-const SCHEDULING_LEAD_SECONDS = 0.01;
+/** Exceeds one device buffer, by which the audio clock can jump while events are being scheduled. */
+const SCHEDULING_LEAD_SECONDS = 0.03;
 const FADE_SECONDS = 0.01;
 /** Shorter than a display frame, so that the changes of a drag do not queue up. */
 const GAIN_RAMP_SECONDS = 0.005;
