@@ -21,10 +21,9 @@ import type { DimensionMatch } from '@akin/engine/src/result/dimensionMatch';
 import { extractSharedAudio } from '@akin/engine/src/sharedAudio';
 import { prepareSignal } from '@akin/engine/src/signal/prepareSignal';
 
-export { analyseFile } from '@akin/engine-node';
+import { toCompactFeatures, type CompactFeatures } from './compactFeatures';
 
-/** What the catalogue stores. The shared-audio features are as large as the audio itself. */
-export type CompactFeatures = Omit<TrackFeatures, 'sharedAudio'>;
+export { analyseFile } from '@akin/engine-node';
 
 export interface SearchKeys {
   readonly embeddings: readonly Float32Array[];
@@ -38,22 +37,20 @@ const context = createAnalysisContext({
 export async function createSearchKeys({
   harmony,
   sharedAudio,
-}: Pick<TrackFeatures, 'harmony' | 'sharedAudio'>): Promise<SearchKeys> {
+}: TrackFeatures): Promise<SearchKeys> {
   return {
     embeddings: await computeCatalogueEmbeddings(harmony, context),
     landmarks: await extractIndexLandmarks(sharedAudio, context),
   };
 }
 
-export async function createIndexEntry({
-  sharedAudio,
-  ...features
-}: TrackFeatures): Promise<SearchKeys & { features: Uint8Array }> {
-  const keys = await createSearchKeys({
-    harmony: features.harmony,
-    sharedAudio,
-  });
-  return { ...keys, features: encodeFeatures(features) };
+export async function createIndexEntry(
+  features: TrackFeatures,
+): Promise<SearchKeys & { features: Uint8Array }> {
+  return {
+    ...(await createSearchKeys(features)),
+    features: encodeFeatures(toCompactFeatures(features)),
+  };
 }
 
 export async function matchSong(input: {

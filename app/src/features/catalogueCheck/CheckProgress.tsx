@@ -28,6 +28,7 @@ import { useRestartCheck } from './useRestartCheck';
 
 /** An unfinished check. Leaving lets it continue. */
 export function CheckProgress({ check, track }: CheckWithTrack): ReactElement {
+  const navigation = useNavigation();
   const { uploadFraction, errorCode } = useCheckRun(check.id);
   const cancellation = useRestartCheck(check.id, track.id);
   const isUploading = isAwaitingAudio(check);
@@ -42,16 +43,22 @@ export function CheckProgress({ check, track }: CheckWithTrack): ReactElement {
       footerNote={
         isUploading
           ? 'Keep Akin open until the upload ends.'
-          : 'You can leave. The results will wait on Home.'
+          : 'If you leave, the results will wait on Home.'
       }
       footer={
         // Once the audio is sent, the search could finish, and be charged, before a cancellation arrived.
-        isUploading && (
+        isUploading ? (
           <Button
             variant="secondary"
             label="Cancel"
             disabled={uploadFraction === 1}
             onPress={cancellation.run}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label="Close"
+            onPress={navigation.goBack}
           />
         )
       }

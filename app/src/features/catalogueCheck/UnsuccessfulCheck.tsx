@@ -49,7 +49,7 @@ export function UnsuccessfulCheck({
         <MessageState
           icon={faRotateLeft}
           title="Check refunded"
-          message={`${REFUND_EXPLANATIONS[check.refundReason]}\nThe uploaded audio was deleted.`}
+          message={`${REFUND_EXPLANATIONS[check.refundReason]} The uploaded audio was deleted.`}
         />
       ) : (
         <MessageState

@@ -4,8 +4,8 @@ import type { DimensionMatches } from '@akin/engine/src/pipeline/scoreDimension'
 import { isSoloMelody } from '@akin/engine/src/pipeline/trackFeatures';
 import { computeScore } from '@akin/engine/src/result/score';
 
-import type { CompactFeatures } from '../analysisTasks';
 import type { CatalogueMatch } from '../catalogue';
+import type { CompactFeatures } from '../compactFeatures';
 import { getPreviewStartMs } from '../previewAudio';
 
 /** A drum pattern runs through a whole song, so it does not locate a preview. */

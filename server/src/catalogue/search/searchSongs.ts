@@ -1,20 +1,29 @@
 import { decodeFeatures, type TrackFeatures } from '@akin/engine';
-import type { DimensionMatch } from '@akin/engine/src/result/dimensionMatch';
+import type { DimensionMatches } from '@akin/engine/src/pipeline/scoreDimension';
 import { MAX_RESULT_COUNT } from '@akin/protocol';
 
 import type { AnalysisPool } from '../analysisPool';
-import type { CompactFeatures } from '../analysisTasks';
 import type { CatalogueMatch } from '../catalogue';
+import { toCompactFeatures, type CompactFeatures } from '../compactFeatures';
 import type { CatalogueDatabase } from '../database/schema';
-import { readFeatures, readPreview } from '../database/songs';
-import { getPreviewStartMs } from '../previewAudio';
-import { findCandidates, type Candidate } from './findCandidates';
+import { readFeatures } from '../database/songs';
+import { findCandidates } from './findCandidates';
 import { scoreSong } from './scoreSong';
+import { verifyFingerprintHit } from './verifyFingerprintHit';
 
-/** Every candidate is matched on these, which tell most about whether it is the same song. */
-const SCREENING_DIMENSIONS = ['melody', 'other_version'] as const;
-/** Only the best candidates are matched on these. */
-const REMAINING_DIMENSIONS = ['harmony', 'rhythm', 'sound'] as const;
+/** Each stage matches further dimensions and keeps the best songs, because melody costs the most. */
+const RANKING_STAGES = [
+  { dimensions: ['other_version'], keptCount: 50 },
+  { dimensions: ['melody'], keptCount: MAX_RESULT_COUNT },
+  { dimensions: ['harmony', 'rhythm', 'sound'], keptCount: MAX_RESULT_COUNT },
+] as const;
+
+interface RankedSong {
+  readonly features: CompactFeatures;
+  readonly matches: DimensionMatches;
+  /** Scored by the dimensions in `matches`. */
+  readonly result: CatalogueMatch;
+}
 
 /** Takes candidates from the index and ranks them with the engine, most similar first. */
 export async function searchSongs(
@@ -22,86 +31,61 @@ export async function searchSongs(
   pool: AnalysisPool,
   queryFeatures: TrackFeatures,
 ): Promise<CatalogueMatch[]> {
-  // Each task copies its input, so the large shared-audio features go only where they are needed.
-  const { sharedAudio, ...query } = queryFeatures;
-
-  async function verifyFingerprintHit(
-    { externalId, fingerprintHitMs }: Candidate,
-    songDurationMs: number,
-  ): Promise<DimensionMatch | null> {
-    if (fingerprintHitMs === null) {
-      return null;
-    }
-    const previewStartMs = getPreviewStartMs(fingerprintHitMs, songDurationMs);
-    const preview = await readPreview(database, { externalId, previewStartMs });
-    const match =
-      preview &&
-      (await pool.runTask('matchPreview', {
-        query: { ...query, sharedAudio },
-        preview,
-      }));
-    return match && shiftTimesOfB(match, previewStartMs);
-  }
-
+  const query = toCompactFeatures(queryFeatures);
   const candidates = await findCandidates(
     database,
     await pool.runTask('createSearchKeys', queryFeatures),
   );
-  const screenedCandidates = await Promise.all(
-    candidates.map(async candidate => {
-      const song = decodeFeatures<CompactFeatures>(
-        await readFeatures(database, candidate.id),
+
+  let songs = await Promise.all(
+    candidates.map(async (candidate): Promise<RankedSong> => {
+      const { id, externalId, title, artist } = candidate;
+      const features = decodeFeatures<CompactFeatures>(
+        await readFeatures(database, id),
       );
       const matches = {
-        shared_audio: await verifyFingerprintHit(candidate, song.durationMs),
-        ...(await pool.runTask('matchSong', {
-          query,
-          song,
-          dimensions: SCREENING_DIMENSIONS,
-        })),
+        shared_audio: await verifyFingerprintHit(
+          database,
+          pool,
+          queryFeatures,
+          candidate,
+          features.durationMs,
+        ),
       };
-      return { candidate, song, matches, ...scoreSong(query, song, matches) };
+      return {
+        features,
+        matches,
+        result: {
+          externalId,
+          title,
+          artist,
+          ...scoreSong(query, features, matches),
+        },
+      };
     }),
   );
 
-  const results = await Promise.all(
-    sortBySimilarity(screenedCandidates)
-      .slice(0, MAX_RESULT_COUNT)
-      .map(
-        async ({ candidate: { externalId, title, artist }, song, matches }) => {
-          const remainingMatches = await pool.runTask('matchSong', {
+  for (const { dimensions, keptCount } of RANKING_STAGES) {
+    const rescoredSongs = await Promise.all(
+      songs.map(async ({ features, matches: earlierMatches, result }) => {
+        const matches = {
+          ...earlierMatches,
+          ...(await pool.runTask('matchSong', {
             query,
-            song,
-            dimensions: REMAINING_DIMENSIONS,
-          });
-          return {
-            externalId,
-            title,
-            artist,
-            ...scoreSong(query, song, { ...matches, ...remainingMatches }),
-          };
-        },
-      ),
-  );
-  return sortBySimilarity(results);
-}
-
-function sortBySimilarity<Item extends { similarity: number }>(
-  items: readonly Item[],
-): Item[] {
-  return items.toSorted((left, right) => right.similarity - left.similarity);
-}
-
-function shiftTimesOfB(
-  match: DimensionMatch,
-  offsetMs: number,
-): DimensionMatch {
-  return {
-    ...match,
-    candidates: match.candidates.map(passage => ({
-      ...passage,
-      bStartMs: passage.bStartMs + offsetMs,
-      bEndMs: passage.bEndMs + offsetMs,
-    })),
-  };
+            song: features,
+            dimensions,
+          })),
+        };
+        return {
+          features,
+          matches,
+          result: { ...result, ...scoreSong(query, features, matches) },
+        };
+      }),
+    );
+    songs = rescoredSongs
+      .sort((left, right) => right.result.similarity - left.result.similarity)
+      .slice(0, keptCount);
+  }
+  return songs.map(({ result }) => result);
 }
