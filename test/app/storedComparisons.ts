@@ -91,7 +91,9 @@ export async function storeComparison(
     services,
     options,
   );
-  await waitForRunEnd(services, comparisonId);
+  expect(await waitForRunEnd(services, comparisonId)).toMatchObject({
+    status: 'done',
+  });
   await services.storageCleaner.removeUnusedData();
   const comparison =
     (await services.repositories.comparisons.getRecord(comparisonId))!;
