@@ -7,7 +7,7 @@ import { getVoicedPitches } from './getVoicedPitches';
 import type { MelodyFeatures } from './melodyFeatures';
 import { HOP_MS, MELODY_FRAMING } from './parameters';
 import { poolSteps } from './poolSteps';
-import { selectLead, type Lead, type LeadModelOutputs } from './selectLead';
+import { selectLead, type LeadModelOutputs } from './selectLead';
 
 /** Tracks the pitch of the lead voice or instrument. */
 export async function extractMelody(
@@ -25,7 +25,7 @@ export async function extractMelody(
         await context.runModel('melody_spectrogram', { samples, rmsLevel }),
       ),
   );
-  const lead = selectLead(outputs);
+  const lead = await selectLead(outputs, context);
   const contour = await buildContour(await poolSteps(lead, context), context);
   await context.yieldIfNeeded();
   const pitches = getVoicedPitches(lead);

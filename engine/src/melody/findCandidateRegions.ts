@@ -22,8 +22,10 @@ export interface CandidateRegion {
   readonly stepB: number;
   /** Speed of B relative to A. */
   readonly speedRatio: number;
-  readonly similarity: number;
 }
+
+/** Among the many equal regions of a loop, the search could miss the one that aligns the whole tracks. */
+const START_REGION: CandidateRegion = { stepA: 0, stepB: 0, speedRatio: 1 };
 
 /** Each output is `[window, peak]`. */
 interface SearchOutputs {
@@ -42,7 +44,7 @@ export async function findCandidateRegions(
   const [pitchesB, weightsB] = createRowTensors(b);
   const windowCentres = listWindowCentres(pitchesA.data.length);
   const batchSize = Math.ceil(MAX_RUN_SIZE / pitchesB.data.length);
-  const regions: CandidateRegion[] = [];
+  const regions: (CandidateRegion & { similarity: number })[] = [];
   for (let start = 0; start < windowCentres.length; start += batchSize) {
     const rowsA = toVector(windowCentres.subarray(start, start + batchSize));
     const { similarities, rowsB, speedIndices } =
@@ -64,9 +66,8 @@ export async function findCandidateRegions(
     );
     context.reportProgress(start / windowCentres.length);
   }
-  return regions
-    .sort((left, right) => right.similarity - left.similarity)
-    .slice(0, MAX_REGION_COUNT);
+  regions.sort((left, right) => right.similarity - left.similarity);
+  return [START_REGION, ...regions.slice(0, MAX_REGION_COUNT)];
 }
 
 /** Returns the pitch and the weight of each row. */

@@ -45,12 +45,9 @@ export async function matchMelody(
   const scale =
     (computeClarity(a.contour) * computeClarity(b.contour)) **
     -CLARITY_EXPONENT;
+  const phrases = selectPhrases(a.contour, b.contour, alignments);
   const candidates: PassageCandidate[] = [];
-  for (const { path, score } of selectPhrases(
-    a.contour,
-    b.contour,
-    alignments,
-  )) {
+  for (const { path, score } of phrases) {
     candidates.push({ ...locateSpan(a, b, path), statistic: scale * score });
     await context.yieldIfNeeded();
   }

@@ -1,3 +1,4 @@
+import type { AnalysisContext } from '../inference/analysisContext';
 import type { Tensor } from '../inference/inferenceRuntime';
 import { evaluateCurve, type Curve } from '../math/curve';
 import { computeMovingMean } from './movingMean';
@@ -10,6 +11,7 @@ const INSTRUMENT_WEIGHT_CURVE: Curve = [
   [0.35, 0.25],
 ];
 const UNISON_TOLERANCE_SEMITONES = 0.6;
+const YIELD_INTERVAL_FRAMES = 4096;
 
 /** Each output is `[frame, source]`. The sources are the voice and the lead instrument. */
 export type LeadModelOutputs = Readonly<
@@ -23,13 +25,19 @@ export interface Lead {
 }
 
 /** Chooses between the voice and the instrument in each frame. */
-export function selectLead(outputs: LeadModelOutputs): Lead {
+export async function selectLead(
+  outputs: LeadModelOutputs,
+  context: AnalysisContext,
+): Promise<Lead> {
   const sourcePitches = outputs.pitches.data;
   const sourceProbabilities = outputs.probabilities.data;
   const instrumentWeights = computeInstrumentWeights(sourceProbabilities);
   const pitches = new Float32Array(outputs.pitches.dims[0]);
   const probabilities = new Float32Array(pitches.length);
   for (let frame = 0; frame < pitches.length; frame++) {
+    if (frame % YIELD_INTERVAL_FRAMES === 0) {
+      await context.yieldIfNeeded();
+    }
     const voice = sourceProbabilities[2 * frame];
     const instrument =
       sourceProbabilities[2 * frame + 1] *

@@ -3,12 +3,13 @@ import type { Contour } from './contour';
 import type { PathCell } from './extendPath';
 import { findBestSection, type Alignment } from './findBestSection';
 import { computeMovingMean } from './movingMean';
+import { HOP_MS, STEP_SIZE_FRAMES } from './parameters';
 
 const MAX_PHRASE_COUNT = 5;
-/** 3 s, 8 s and 20 s. */
-const MIN_PHRASE_ROWS = 16;
-const MIN_SPLIT_ROWS = 42;
-const MAX_PHRASE_ROWS = 104;
+const ROW_DURATION_MS = STEP_SIZE_FRAMES * HOP_MS;
+const MIN_PHRASE_ROWS = Math.ceil(3000 / ROW_DURATION_MS);
+const MIN_SPLIT_ROWS = Math.ceil(8000 / ROW_DURATION_MS);
+const MAX_PHRASE_ROWS = Math.floor(20_000 / ROW_DURATION_MS);
 /** A phrase loses the cells at its ends that score less than this on average, such as rests. */
 const MIN_EDGE_CELL_SCORE = 0.1;
 /** An alignment or a phrase below this share of the best one is not listed. */

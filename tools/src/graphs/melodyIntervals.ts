@@ -60,7 +60,7 @@ function addWindowsOfA(graph: GraphBuilder): Value {
     values => graph.addNode('Gather', [values, indices]),
   );
 
-  // Without its weighted mean, a window that stays on one note matches nothing.
+  // Subtracting the weighted mean makes a window that stays on one note match nothing.
   const weightFractions = graph.addNode('LpNormalization', [weights], { p: 1 });
   const [cosines, sines] = addPhasors(graph, pitches, weights).map(part =>
     graph.addNode('Sub', [

@@ -1,3 +1,5 @@
+import { context } from '@akin/test/audio/engine';
+
 import { getVoicedPitches } from '../getVoicedPitches';
 import { selectLead } from '../selectLead';
 
@@ -6,7 +8,7 @@ const INSTRUMENT_PITCH = 76;
 const FRAMES_PER_SECOND = 32;
 
 /** Takes one character a second (`v` voice, `i` instrument, `b` both) and returns one pitch a second. */
-function trackLead(activity: string) {
+async function trackLead(activity: string) {
   const frames = [...activity].flatMap(source =>
     Array(FRAMES_PER_SECOND).fill(source),
   );
@@ -20,19 +22,19 @@ function trackLead(activity: string) {
     data: Float32Array.from(values),
     dims: [frames.length, 2],
   }));
-  return getVoicedPitches(selectLead({ pitches, probabilities })).filter(
-    (_, frame) => frame % FRAMES_PER_SECOND === 0,
-  );
+  return getVoicedPitches(
+    await selectLead({ pitches, probabilities }, context),
+  ).filter((_, frame) => frame % FRAMES_PER_SECOND === 0);
 }
 
-it('prefers the voice to an instrument that plays with it', () => {
-  expect(trackLead('bbbbb')[2]).toBe(VOICE_PITCH);
+it('prefers the voice to an instrument that plays with it', async () => {
+  expect((await trackLead('bbbbb'))[2]).toBe(VOICE_PITCH);
 });
 
-it('treats a fill between sung phrases as a rest', () => {
-  expect(trackLead('vvvivvv')[3]).toBe(0);
+it('treats a fill between sung phrases as a rest', async () => {
+  expect((await trackLead('vvvivvv'))[3]).toBe(0);
 });
 
-it('follows the instrument through a solo', () => {
-  expect(trackLead('vvviiiiiiiiiivvv')[8]).toBe(INSTRUMENT_PITCH);
+it('follows the instrument through a solo', async () => {
+  expect((await trackLead('vvviiiiiiiiiivvv'))[8]).toBe(INSTRUMENT_PITCH);
 });
