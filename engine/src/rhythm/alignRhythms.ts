@@ -1,6 +1,7 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import type { Tensor } from '../inference/inferenceRuntime';
 import { matchWindows, type WindowMatch } from '../math/matchWindows';
+import { compareGrooves } from './compareGrooves';
 import {
   COMMON_PERIOD_STEPS,
   ONSET_KINDS,
@@ -21,8 +22,11 @@ const ONSET_WEIGHTS: Readonly<Record<OnsetKind, number>> = {
   kick: 1,
   snare: 1,
   hiHat: 0.2,
-  bassNote: 0.8,
-  note: 1,
+  bassNote: 0.4,
+  note: 0.5,
+  lowAttack: 1.1,
+  middleAttack: 1.3,
+  highAttack: 1.3,
 };
 
 export interface RhythmAlignment {
@@ -31,6 +35,8 @@ export interface RhythmAlignment {
   readonly windowStepCount: number;
   /** The best match in B of the window at each bar of A. Rows are steps. */
   readonly windows: readonly WindowMatch[];
+  /** Similarity of what repeats every two beats, which the windows mostly ignore. */
+  readonly grooveSimilarity: number;
 }
 
 /** Compares onsets step by step, taking `octaveFactor` beats of B for each beat of A. */
@@ -47,17 +53,25 @@ export async function alignRhythms(
     getStepCount(gridA) - startRows[0],
     getStepCount(gridB),
   );
+  const sequenceA = await computeStepStrengths(a, gridA, context);
+  const sequenceB = await computeStepStrengths(b, gridB, context);
   const windows = await matchWindows(
     {
       modelName: 'rhythm_window_match',
-      sequenceA: await computeStepStrengths(a, gridA, context),
-      sequenceB: await computeStepStrengths(b, gridB, context),
+      sequenceA,
+      sequenceB,
       startRows,
       rowCount: windowStepCount,
     },
     context,
   );
-  return { gridA, gridB, windowStepCount, windows };
+  return {
+    gridA,
+    gridB,
+    windowStepCount,
+    windows,
+    grooveSimilarity: compareGrooves(sequenceA, sequenceB),
+  };
 }
 
 /**

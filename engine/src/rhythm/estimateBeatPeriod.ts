@@ -7,7 +7,7 @@ const BIN_WIDTH_MS = 10;
 const MIN_PERIOD_BINS = 26;
 const MAX_PERIOD_BINS = 120;
 /** Intervals within this distance of a period support it. */
-const TOLERANCE_BINS = 5;
+const TOLERANCE_BINS = 6;
 /** Weight by BPM. It rises, because an even pulse is just as regular at half its tempo. */
 const TEMPO_WEIGHT_CURVE: Curve = [
   [50, 0.7],
@@ -58,12 +58,13 @@ function computeIntervalHistogram({ timesMs, strengths }: Peaks): Float32Array {
   return histogram.map(value => value / (histogram[0] + Number.EPSILON));
 }
 
+/** The weights are flat near `bin`, so that rounding to frames favours no period. */
 function sumAroundBin(histogram: Float32Array, bin: number): number {
   let sum = histogram[bin];
   for (let distance = 1; distance < TOLERANCE_BINS; distance++) {
     sum +=
       (histogram[bin - distance] + histogram[bin + distance]) *
-      (1 - distance / TOLERANCE_BINS);
+      (1 - (distance / TOLERANCE_BINS) ** 2);
   }
   return sum;
 }

@@ -19,7 +19,7 @@ export async function extractRhythm(
   context: AnalysisContext,
 ): Promise<RhythmFeatures> {
   const activations = await computeActivations(signal, context);
-  const beats = await trackBeats(activations.beat, context);
+  const beats = await trackBeats(activations, context);
   const peaks: Peaks[] = [];
   for (const kind of ONSET_KINDS) {
     peaks.push(pickPeaks(activations[kind]));

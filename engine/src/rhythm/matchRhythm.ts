@@ -18,6 +18,8 @@ const TEMPO_WEIGHT_CURVE: Curve = [
 const HALF_WEIGHT_ENERGY = 0.01;
 /** Share of the windows of A, best first, that decide the statistic. */
 const DECIDING_WINDOW_SHARE = 0.4;
+/** The statistic of one common groove at one tempo: above most unrelated pairs, but within chance. */
+const SHARED_GROOVE_STATISTIC = 0.26;
 
 /** Returns null unless both tracks have a steady beat. Drums are not required. */
 export async function matchRhythm(
@@ -37,12 +39,13 @@ export async function matchRhythm(
       Math.abs(Math.log(tempoRatio / octaveFactor)),
     );
     const scores = alignment.windows.map(
-      window => tempoWeight * window.similarity * getDistinctiveness(window),
+      window => window.similarity * getDistinctiveness(window),
     );
     hypotheses.push({
       alignment,
       scores,
-      statistic: computeTopMean(scores, DECIDING_WINDOW_SHARE),
+      statistic:
+        tempoWeight * computeStatistic(scores, alignment.grooveSimilarity),
     });
   }
 
@@ -51,14 +54,24 @@ export async function matchRhythm(
   const passage = findRhythmPassage(a, b, alignment, scores);
   return {
     statistic,
-    maxStatistic: computeTopMean(
+    maxStatistic: computeStatistic(
       alignment.windows.map(getDistinctiveness),
-      DECIDING_WINDOW_SHARE,
+      1,
     ),
     comparedMsA: getGridDurationMs(a),
     comparedMsB: getGridDurationMs(b),
     candidates: passage ? [{ ...passage, statistic }] : [],
   };
+}
+
+function computeStatistic(
+  windowScores: readonly number[],
+  grooveSimilarity: number,
+): number {
+  return Math.max(
+    computeTopMean(windowScores, DECIDING_WINDOW_SHARE),
+    SHARED_GROOVE_STATISTIC * grooveSimilarity,
+  );
 }
 
 function getDistinctiveness({ energy }: WindowMatch): number {

@@ -13,7 +13,14 @@ export const FRAME_DURATION_MS =
 export const BAND_COUNT = 64;
 
 export const DRUMS = ['kick', 'snare', 'hiHat'] as const;
-export const ONSET_KINDS = [...DRUMS, 'bassNote', 'note'] as const;
+export const TRANSCRIBED_KINDS = [...DRUMS, 'bassNote', 'note'] as const;
+/** Rises of level from any source. Unlike a transcription, they hardly change in a degraded copy. */
+export const ATTACK_KINDS = [
+  'lowAttack',
+  'middleAttack',
+  'highAttack',
+] as const;
+export const ONSET_KINDS = [...TRANSCRIBED_KINDS, ...ATTACK_KINDS] as const;
 export type Drum = (typeof DRUMS)[number];
 export type OnsetKind = (typeof ONSET_KINDS)[number];
 

@@ -32,3 +32,16 @@ export function pickPeaks(activation: Float32Array): Peaks {
     strengths: new Float32Array(strengths),
   };
 }
+
+export function selectPeakTimes(
+  { timesMs, strengths }: Peaks,
+  minStrength: number,
+): number[] {
+  const selectedMs: number[] = [];
+  for (let index = 0; index < timesMs.length; index++) {
+    if (strengths[index] >= minStrength) {
+      selectedMs.push(timesMs[index]);
+    }
+  }
+  return selectedMs;
+}

@@ -1,6 +1,6 @@
 import { createRecord } from './createRecord';
 import { DRUMS, type Drum } from './parameters';
-import type { Peaks } from './pickPeaks';
+import { selectPeakTimes, type Peaks } from './pickPeaks';
 
 const MIN_STRENGTHS = { kick: 0.5, snare: 0.3, hiHat: 0.4 };
 const MIN_RUN_STRENGTH = 0.6;
@@ -13,7 +13,7 @@ export function selectDrumOnsets(
 ): Record<Drum, number[]> {
   const hasDrums = hasStrokeRun(onsets, MIN_RUN_STRENGTH);
   return createRecord(DRUMS, drum =>
-    hasDrums ? selectTimes(onsets[drum], MIN_STRENGTHS[drum]) : [],
+    hasDrums ? selectPeakTimes(onsets[drum], MIN_STRENGTHS[drum]) : [],
   );
 }
 
@@ -23,22 +23,9 @@ export function hasStrokeRun(
   minStrength: number,
 ): boolean {
   return DRUMS.some(drum => {
-    const timesMs = selectTimes(onsets[drum], minStrength);
+    const timesMs = selectPeakTimes(onsets[drum], minStrength);
     return timesMs
       .slice(RUN_STROKE_COUNT - 1)
       .some((endMs, index) => endMs - timesMs[index] <= MAX_RUN_DURATION_MS);
   });
-}
-
-function selectTimes(
-  { timesMs, strengths }: Peaks,
-  minStrength: number,
-): number[] {
-  const selectedMs: number[] = [];
-  for (let index = 0; index < timesMs.length; index++) {
-    if (strengths[index] >= minStrength) {
-      selectedMs.push(timesMs[index]);
-    }
-  }
-  return selectedMs;
 }

@@ -1,21 +1,22 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import { computeMean, computeQuantile, findMaxIndex } from '../math/statistics';
+import { computeMean, computeQuantile } from '../math/statistics';
+import type { Activations } from './computeActivations';
 import { estimateBeatPeriod } from './estimateBeatPeriod';
-import { FRAME_DURATION_MS } from './parameters';
-import { pickPeaks } from './pickPeaks';
+import { findBeatPath } from './findBeatPath';
+import { FRAME_DURATION_MS, TRANSCRIBED_KINDS } from './parameters';
+import { pickPeaks, selectPeakTimes } from './pickPeaks';
 
-/** Largest relative difference between one beat interval and the period. */
-const MAX_INTERVAL_DEVIATION = 0.2;
-/** Cost of an interval per squared relative deviation, in units of activation. */
-const DEVIATION_COST = 25;
-/** Intervals further than this from the median do not count towards the tempo. */
+/** Largest relative difference between a steady interval and the period. */
 const STEADY_INTERVAL_DEVIATION = 0.08;
-/** The grid starts and ends on a beat with at least this activation. */
-const MIN_OUTER_ACTIVATION = 0.2;
+/** The grid starts and ends on an onset, because the model continues a beat into silence. */
+const MIN_ONSET_ACTIVATION = 0.2;
 const MIN_BEAT_COUNT = 8;
 /** Lowest product of regularity and beat activation that counts as a steady beat. */
 const MIN_CLARITY = 0.04;
-const YIELD_INTERVAL_FRAMES = 2048;
+/** Below 105 BPM, one snare stroke per beat is a backbeat at double the tempo. */
+const MIN_HALVED_PERIOD_MS = 570;
+const MIN_BACKBEAT_STRENGTH = 0.6;
+const MIN_BACKBEAT_SHARE = 0.5;
 
 export interface Beats {
   readonly bpm: number | null;
@@ -25,19 +26,24 @@ export interface Beats {
 }
 
 export async function trackBeats(
-  activation: Float32Array,
+  activations: Activations,
   context: AnalysisContext,
 ): Promise<Beats> {
-  const { periodMs, regularity } = estimateBeatPeriod(pickPeaks(activation));
-  const path = await findBeatPath(activation, periodMs, context);
-  const supported = path.filter(
-    frame => activation[frame] >= MIN_OUTER_ACTIVATION,
+  const beatPeaks = pickPeaks(activations.beat);
+  await context.yieldIfNeeded();
+  const { periodMs, regularity } = estimateBeatPeriod(beatPeaks);
+  const path = await findCountedBeats(activations, periodMs, context);
+  await context.yieldIfNeeded();
+  const supported = path.filter(frame =>
+    TRANSCRIBED_KINDS.some(
+      kind => activations[kind][frame] >= MIN_ONSET_ACTIVATION,
+    ),
   );
   const frames = path.filter(
     frame => frame >= supported[0] && frame <= supported[supported.length - 1],
   );
   const strength = computeQuantile(
-    frames.map(frame => activation[frame]),
+    frames.map(frame => activations.beat[frame]),
     0.75,
   );
   if (
@@ -52,50 +58,26 @@ export async function trackBeats(
   return { bpm: computeBpm(timesMs), frames, timesMs };
 }
 
-/** Returns the frames that best combine high activation with even spacing (Ellis, 2007). */
-async function findBeatPath(
-  activation: Float32Array,
+/** The model counts fast rock in half time. Musicians count it with the snare on beats 2 and 4. */
+async function findCountedBeats(
+  { beat, snare }: Activations,
   periodMs: number,
   context: AnalysisContext,
 ): Promise<number[]> {
-  const period = periodMs / FRAME_DURATION_MS;
-  const minInterval = Math.round(period * (1 - MAX_INTERVAL_DEVIATION));
-  const maxInterval = Math.round(period * (1 + MAX_INTERVAL_DEVIATION));
-  const costs = Array.from(
-    { length: maxInterval + 1 },
-    (_, interval) => DEVIATION_COST * (interval / period - 1) ** 2,
-  );
-  const frameCount = activation.length;
-  const scores = new Float64Array(frameCount);
-  const predecessors = new Int32Array(frameCount);
-
-  for (let frame = 0; frame < frameCount; frame++) {
-    let bestScore = 0;
-    let bestPredecessor = -1;
-    const lastInterval = frame < maxInterval ? frame : maxInterval;
-    for (let interval = minInterval; interval <= lastInterval; interval++) {
-      const score = scores[frame - interval] - costs[interval];
-      if (score > bestScore) {
-        bestScore = score;
-        bestPredecessor = frame - interval;
-      }
-    }
-    scores[frame] = bestScore + activation[frame];
-    predecessors[frame] = bestPredecessor;
-    if (frame % YIELD_INTERVAL_FRAMES === 0) {
-      await context.yieldIfNeeded();
-    }
-  }
-
-  const path: number[] = [];
-  for (
-    let frame = findMaxIndex(scores);
-    frame >= 0;
-    frame = predecessors[frame]
+  const path = await findBeatPath(beat, periodMs, context);
+  const snareTimesMs = selectPeakTimes(pickPeaks(snare), MIN_BACKBEAT_STRENGTH);
+  const backbeatCount = selectSteadyIntervals(
+    listIntervals(snareTimesMs),
+    periodMs,
+  ).length;
+  if (
+    periodMs < MIN_HALVED_PERIOD_MS ||
+    backbeatCount < MIN_BACKBEAT_SHARE * path.length
   ) {
-    path.push(frame);
+    return path;
   }
-  return path.reverse();
+  const combined = beat.map((value, frame) => value + snare[frame]);
+  return findBeatPath(combined, periodMs / 2, context);
 }
 
 /** Averages each beat with its neighbours, which removes most of the rounding to frames. */
@@ -108,14 +90,24 @@ function smoothFrames(frames: readonly number[]): number[] {
 }
 
 function computeBpm(timesMs: readonly number[]): number {
-  const intervalsMs = timesMs
-    .slice(1)
-    .map((timeMs, index) => timeMs - timesMs[index])
-    .sort((left, right) => left - right);
-  const medianMs = intervalsMs[Math.floor(intervalsMs.length / 2)];
-  const steadyIntervalsMs = intervalsMs.filter(
+  const intervalsMs = listIntervals(timesMs);
+  const medianMs = new Int32Array(intervalsMs).sort()[
+    Math.floor(intervalsMs.length / 2)
+  ];
+  const periodMs = computeMean(selectSteadyIntervals(intervalsMs, medianMs));
+  return Math.round((10 * 60_000) / periodMs) / 10;
+}
+
+function listIntervals(timesMs: readonly number[]): number[] {
+  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
+}
+
+function selectSteadyIntervals(
+  intervalsMs: readonly number[],
+  periodMs: number,
+): number[] {
+  return intervalsMs.filter(
     intervalMs =>
-      Math.abs(intervalMs / medianMs - 1) <= STEADY_INTERVAL_DEVIATION,
+      Math.abs(intervalMs / periodMs - 1) <= STEADY_INTERVAL_DEVIATION,
   );
-  return Math.round((10 * 60_000) / computeMean(steadyIntervalsMs)) / 10;
 }

@@ -3,9 +3,9 @@ import type { Production } from '../result/schemas';
 
 /** The limits of the middle class. Those in decibels are near the quartiles of released songs. */
 const TREBLE_LIMITS_DB = [-12, -7] as const;
-const BASS_LIMITS_DB = [-5, 1] as const;
-const LEVEL_DEVIATION_LIMITS_DB = [2.3, 4] as const;
-const STEREO_WIDTH_LIMITS = [0.03, 0.35] as const;
+const BASS_LIMITS_DB = [-6, 0.5] as const;
+const LEVEL_DEVIATION_LIMITS_DB = [2, 3.7] as const;
+const STEREO_WIDTH_LIMITS = [0.03, 0.3] as const;
 
 /** `rangePowers` follow `FREQUENCY_RANGES_HZ`, and `levelsDb` are the levels of the audible rows. */
 export function describeProduction(

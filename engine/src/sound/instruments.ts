@@ -2,16 +2,16 @@ import { computeTopMean } from '../math/computeTopMean';
 import { INSTRUMENTS } from '../result/constants';
 import type { Instrument } from '../result/schemas';
 
-/** The model overrates voice and drums in real recordings, and underrates the rest. */
+/** Chosen on real recordings, in which the model overrates voice and underrates winds. */
 const MIN_CONFIDENCES: Readonly<Record<Instrument, number>> = {
-  voice: 0.9,
-  drums: 0.75,
+  voice: 0.92,
+  drums: 0.8,
   bass: 0.8,
-  guitar: 0.6,
-  piano: 0.55,
-  strings: 0.55,
-  winds: 0.5,
-  synth: 0.6,
+  guitar: 0.7,
+  piano: 0.65,
+  strings: 0.6,
+  winds: 0.45,
+  synth: 0.65,
 };
 
 /** Averages the more probable half of the segments, since few instruments play throughout. */

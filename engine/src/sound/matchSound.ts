@@ -16,8 +16,8 @@ const MIN_WINDOW_ENERGY = 16;
  * Tracks whose sound changes in step differ only in mastering or encoding.
  */
 const DISTANCE_SHARE_CURVE: Curve = [
-  [0.4, 1],
-  [0.6, 0.05],
+  [0.45, 1],
+  [0.65, 0.04],
 ];
 /** Keeps the statistic finite for identical tracks. */
 const MIN_DISTANCE = 0.05;

@@ -1,4 +1,5 @@
 import {
+  ATTACK_KINDS,
   BAND_COUNT,
   COMMON_PERIOD_STEPS,
   ONSET_KINDS,
@@ -9,8 +10,12 @@ import { addBandSpectrogram, addRelativeSpectrum } from './bandSpectrogram';
 import type { GraphBuilder, GraphDefinitions } from './graphBuilder';
 import { addWindowMatch } from './windowMatch';
 
+/** The bands of each of `ATTACK_KINDS`, which end near 300 Hz, 1.2 kHz and 3.3 kHz. */
+const ATTACK_BAND_LIMITS = [0, 10, 27, 44];
+
 export const RHYTHM_GRAPHS: GraphDefinitions = {
   rhythm_spectrogram: buildSpectrogramGraph,
+  rhythm_attacks: buildAttacksGraph,
   rhythm_window_match: buildWindowMatchGraph,
 };
 
@@ -29,6 +34,34 @@ function buildSpectrogramGraph(graph: GraphBuilder): void {
   );
 }
 
+/** The mean rise of the log magnitudes across each frame, limited to 1, as `[1, 1, frame, attack kind]`. */
+function buildAttacksGraph(graph: GraphBuilder): void {
+  const padded = graph.addNode(
+    'Pad',
+    [
+      graph.addInput('spectrogram', 'float32', [1, 'frame', BAND_COUNT]),
+      [0, 1, 0, 0, 1, 0],
+    ],
+    { mode: 'edge' },
+  );
+  const changes = graph.addNode('Conv', [
+    graph.addNode('Unsqueeze', [padded, [0]]),
+    graph.addConstant([1, 1, 3, 1], (_filter, _channel, tap) => tap - 1),
+  ]);
+  const filterbank = graph.addConstant(
+    [BAND_COUNT, ATTACK_KINDS.length],
+    (band, kind) => {
+      const [start, end] = ATTACK_BAND_LIMITS.slice(kind);
+      return band >= start && band < end ? 1 / (end - start) : 0;
+    },
+  );
+  const rises = graph.addNode('MatMul', [
+    graph.addNode('Relu', [changes]),
+    filterbank,
+  ]);
+  graph.addOutput('activations', graph.addNode('Tanh', [rises]));
+}
+
 /** Removing most of what repeats every two beats leaves what is particular to a rhythm. */
 function buildWindowMatchGraph(graph: GraphBuilder): void {
   addWindowMatch(graph, {
@@ -37,6 +70,6 @@ function buildWindowMatchGraph(graph: GraphBuilder): void {
     strideRows: 2,
     trendPeriodRows: COMMON_PERIOD_STEPS,
     trendRadiusPeriods: 3,
-    trendShare: 0.9,
+    trendShare: 0.93,
   });
 }

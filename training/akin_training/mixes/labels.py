@@ -10,7 +10,7 @@ from akin_training.mixes.mix import MIX_SIZE_SAMPLES, Mix
 from akin_training.songs import drum_parts
 from akin_training.songs.song import Song
 
-# In the order of the engine's `ACTIVATION_NAMES` and `INSTRUMENTS`.
+# In the order of the engine's `EVENT_NAMES` and `INSTRUMENTS`.
 EVENT_NAMES = ("kick", "snare", "hiHat", "bassNote", "note", "beat", "downbeat")
 INSTRUMENTS = ("voice", "drums", "bass", "guitar", "piano", "strings", "winds", "synth")
 

@@ -48,6 +48,7 @@ def create_mix(seed: int) -> Mix:
 
 def _select_stems(stems: list[Stem], rng: np.random.Generator) -> list[Stem]:
     if rng.random() < _SOLO_PROBABILITY:
+        # Index -1 gives the lead a second chance.
         return [stems[rng.integers(-1, len(stems))]]
     return [stem for stem in stems if rng.random() > _MUTE_PROBABILITY] or stems
 
