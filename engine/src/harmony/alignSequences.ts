@@ -36,6 +36,8 @@ interface Alignment {
 export interface ScoreRow {
   /** Score of the best alignment that ends at each vector of B. */
   readonly scores: Float32Array;
+  /** Cosine similarity to each vector of B, in percent. */
+  readonly similarities: Int8Array;
   readonly bestColumn: number;
 }
 
@@ -43,6 +45,7 @@ interface BlockOutputs {
   readonly nextState: Tensor<Float32Array>;
   readonly maxScores: Tensor<Float32Array>;
   readonly scores: Tensor<Float32Array>;
+  readonly similarities: Tensor<Int8Array>;
   readonly bestColumns: Tensor<Int32Array>;
 }
 
@@ -77,22 +80,16 @@ export async function computeScoreRows(
 ): Promise<ScoreRow[]> {
   const [columnCount] = problem.b.dims;
   const rows: ScoreRow[] = [];
-  await alignBlocks(
-    problem,
-    [transposition],
-    context,
-    ({ scores, bestColumns }) => {
-      for (let row = 0; row < ALIGNMENT_ROW_COUNT; row++) {
-        rows.push({
-          scores: scores.data.subarray(
-            row * columnCount,
-            (row + 1) * columnCount,
-          ),
-          bestColumn: bestColumns.data[row],
-        });
-      }
-    },
-  );
+  await alignBlocks(problem, [transposition], context, block => {
+    block.bestColumns.data.forEach((bestColumn, row) => {
+      const [start, end] = [row * columnCount, (row + 1) * columnCount];
+      rows.push({
+        scores: block.scores.data.subarray(start, end),
+        similarities: block.similarities.data.subarray(start, end),
+        bestColumn,
+      });
+    });
+  });
   return rows.slice(0, problem.a.dims[0]);
 }
 

@@ -2,7 +2,7 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
-import { computeSum } from '../math/statistics';
+import { clamp, computeSum } from '../math/statistics';
 import type { ChordSegment } from '../result/schemas';
 import type { Signal } from '../signal/signal';
 import { decodeChords, type ChordRun } from './decodeChords';
@@ -22,10 +22,11 @@ import { FRAME_DURATION_MS } from './parameters';
 import { transcribe } from './transcribe';
 import { computeTunedSpectrum } from './tunedSpectrum';
 
-/** A track is accompanied when it has chords for this share of its time, or for this long. */
-const MIN_CHORD_FRACTION = 0.3;
-const SUFFICIENT_CHORD_DURATION_MS = 30_000;
-const MIN_TONAL_PROBABILITY = 0.5;
+/** A track is accompanied when it has chords for this share of its time, within these bounds. */
+const REQUIRED_CHORD_FRACTION = 0.3;
+const MIN_REQUIRED_CHORD_DURATION_MS = 2000;
+const MAX_REQUIRED_CHORD_DURATION_MS = 45_000;
+const MIN_TONAL_PROBABILITY = 0.3;
 
 const NO_HARMONY: HarmonyFeatures = {
   key: null,
@@ -60,7 +61,7 @@ export async function extractHarmony(
     activations: transcription.activations,
     activationStartMs: startMs,
   };
-  if (!isAccompanied(runs)) {
+  if (!isAccompanied(runs, tonalProbability)) {
     return tonalProbability >= MIN_TONAL_PROBABILITY
       ? unaccompanied
       : NO_HARMONY;
@@ -76,16 +77,19 @@ export async function extractHarmony(
   };
 }
 
-function isAccompanied(runs: readonly ChordRun[]): boolean {
-  const chordDurationMs = getDurationMs(
-    runs.filter(run => run.classIndex !== NO_TRIAD_CLASS),
+/** Only a clear melody is mistaken for chords, so a barely tonal track, such as rap, needs fewer. */
+function isAccompanied(
+  runs: readonly ChordRun[],
+  tonalProbability: number,
+): boolean {
+  const requiredDurationMs = clamp(
+    REQUIRED_CHORD_FRACTION * tonalProbability ** 2 * getDurationMs(runs),
+    MIN_REQUIRED_CHORD_DURATION_MS,
+    MAX_REQUIRED_CHORD_DURATION_MS,
   );
   return (
-    chordDurationMs >=
-    Math.min(
-      MIN_CHORD_FRACTION * getDurationMs(runs),
-      SUFFICIENT_CHORD_DURATION_MS,
-    )
+    getDurationMs(runs.filter(run => run.classIndex !== NO_TRIAD_CLASS)) >=
+    requiredDurationMs
   );
 }
 

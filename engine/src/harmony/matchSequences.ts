@@ -12,6 +12,7 @@ import {
   type AlignmentScoring,
 } from './alignSequences';
 import { locatePassage } from './locatePassage';
+import { computeLoopDiscount } from './loopDiscount';
 import { FRAME_DURATION_MS } from './parameters';
 import { tracePaths } from './tracePaths';
 import type { TrackSequence } from './trackSequence';
@@ -49,19 +50,26 @@ export async function matchSequences(
     await context.yieldIfNeeded();
     candidates.push({
       ...locatePassage(a, b, path.cells, transposition),
-      statistic: computeStatistic(path.score, backgroundScore),
+      statistic: computeStatistic(
+        path.score * computeLoopDiscount(rows, path.cells),
+        backgroundScore,
+      ),
     });
   }
   const maxWeight = Math.max(
     weightedA.totalWeight.data[0],
     weightedB.totalWeight.data[0],
   );
+  const identicalScore = (1 - scoring.threshold) * maxWeight;
+  const statistic = Math.max(
+    0,
+    ...candidates.map(candidate => candidate.statistic),
+  );
   return {
-    statistic: computeStatistic(score, backgroundScore),
-    maxStatistic: computeStatistic(
-      (1 - scoring.threshold) * maxWeight,
-      backgroundScore,
-    ),
+    statistic,
+    // Identical material would receive the same discounts.
+    maxStatistic:
+      statistic > 0 ? statistic * Math.sqrt(identicalScore / score) : 0,
     comparedMsA: getDurationMs(a),
     comparedMsB: getDurationMs(b),
     candidates,

@@ -34,9 +34,11 @@ export const ACTIVATION_CHANNELS = [
 export type ActivationChannel = (typeof ACTIVATION_CHANNELS)[number];
 export const ACTIVATION_SIZE = ACTIVATION_CHANNELS.length * PITCH_CLASS_COUNT;
 
+/** Periods of a loop, from 4 to 24 steps of an alignment: about 2 to 15 s. */
+export const LOOP_LAGS = Array.from({ length: 21 }, (_, index) => 4 + index);
 /** Rows of the alignment matrix that one run of `harmony_alignment` computes. */
 export const ALIGNMENT_ROW_COUNT = 32;
-/** Frames of activations in one frame of the harmony alignment: 557 ms. */
+/** Frames of activations in one step of the harmony alignment: 557 ms. */
 export const CHROMA_HOP_FRAMES = 3;
 
 /** Returns the index of pitch class C of `channel` within a frame of activations. */

@@ -2,7 +2,7 @@ import { findMaxIndex } from '../math/statistics';
 import type { ScoreRow } from './alignSequences';
 
 const MAX_PATH_COUNT = 4;
-const MIN_CELL_COUNT = 6;
+const MIN_CELL_COUNT = 3;
 
 export interface PathCell {
   readonly row: number;
@@ -16,16 +16,16 @@ interface AlignmentPath {
   readonly score: number;
 }
 
-/** Yields the best alignments that share no row, in descending order of their last cell's score. */
-export function* tracePaths(
+/** Returns the best alignments that share no row, best first. */
+export function tracePaths(
   rows: readonly ScoreRow[],
   warpCost: number,
-): Generator<AlignmentPath> {
+): AlignmentPath[] {
   const ends = rows
     .map(({ bestColumn }, row) => getCell(rows, row, bestColumn))
     .sort((left, right) => right.score - left.score || left.row - right.row);
   const isRowUsed = rows.map(() => false);
-  let pathCount = 0;
+  const paths: AlignmentPath[] = [];
 
   for (const end of ends) {
     const cells: PathCell[] = [];
@@ -38,12 +38,12 @@ export function* tracePaths(
     // A path that continues an earlier one is credited only with what it adds.
     const score = end.score - cell.score;
     if (score > 0 && cells.length >= MIN_CELL_COUNT) {
-      yield { cells: cells.reverse(), score };
-      if (++pathCount === MAX_PATH_COUNT) {
-        return;
-      }
+      paths.push({ cells: cells.reverse(), score });
     }
   }
+  return paths
+    .sort((left, right) => right.score - left.score)
+    .slice(0, MAX_PATH_COUNT);
 }
 
 function findPredecessor(

@@ -14,8 +14,8 @@ export const OTHER_VERSION_CALIBRATION: Calibration = {
     [5, 97],
   ],
   identityCurve: [
-    [0.75, 0],
-    [0.87, 90],
+    [0.84, 0],
+    [0.91, 90],
     [0.98, 100],
   ],
   minPassageSimilarity: 50,

@@ -5,7 +5,7 @@ import type { AnalysisContext } from '../inference/analysisContext';
 import type { DimensionMatch } from '../result/dimensionMatch';
 import { embedTrack, SEGMENT_HOP_FRAMES } from './embedTrack';
 
-const SCORING = { threshold: 0.25, warpCost: 0.15 };
+const SCORING = { threshold: 0.35, warpCost: 0.25 };
 
 /** Aligns the cover-song model's embeddings of two tracks. Returns null if either is not tonal music. */
 export async function matchOtherVersion(

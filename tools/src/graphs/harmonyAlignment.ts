@@ -7,11 +7,27 @@ import type { GraphBuilder, Value } from './graphBuilder';
  * transpositions at once. With steps (1, 1), (1, 2) and (2, 1) a row depends only on the
  * two rows before it, which `state` carries between runs, so each row is a few vector operations.
  *
- * Outputs `nextState`, `maxScores` `[transposition]`, and the `scores` `[row, column]`
- * and `bestColumns` `[row]` of the first transposition.
+ * Outputs `nextState` and `maxScores` `[transposition]`; and for the first transposition
+ * `scores` and cosine `similarities` `[row, column]`, and `bestColumns` `[row]`.
  */
 export function buildAlignmentGraph(graph: GraphBuilder): void {
-  const rowGains = splitRows(graph, addCellGains(graph), ALIGNMENT_ROW_COUNT);
+  const { innerProducts, normProducts } = addProducts(graph);
+  const threshold = graph.addInput('threshold', 'float32', [1]);
+  const cellGains = graph.addNode('Sub', [
+    innerProducts,
+    graph.addNode('Mul', [normProducts, threshold]),
+  ]);
+  addScoreOutputs(graph, cellGains);
+
+  const percentages = graph.addNode('Div', [
+    graph.addNode('Mul', [sliceFirstTransposition(graph, innerProducts), 100]),
+    graph.addNode('Add', [normProducts, 1e-6]),
+  ]);
+  graph.addOutput('similarities', percentages, 'int8');
+}
+
+function addScoreOutputs(graph: GraphBuilder, cellGains: Value): void {
+  const rowGains = splitRows(graph, cellGains, ALIGNMENT_ROW_COUNT);
   const warpCost = graph.addInput('warpCost', 'float32', [1]);
   const state = graph.addInput('state', 'float32', [
     2,
@@ -58,8 +74,11 @@ export function buildAlignmentGraph(graph: GraphBuilder): void {
   );
 }
 
-/** Returns `(cosine - threshold)` times both vectors' lengths, as `[row, transposition, column]`. */
-function addCellGains(graph: GraphBuilder): Value {
+/** Returns `[row, transposition, column]` and `[row, 1, column]`. */
+function addProducts(graph: GraphBuilder): {
+  innerProducts: Value;
+  normProducts: Value;
+} {
   const rowVectors = graph.addInput('rowVectors', 'float32', [
     ALIGNMENT_ROW_COUNT,
     'element',
@@ -72,21 +91,22 @@ function addCellGains(graph: GraphBuilder): Value {
     'transposition',
     'element',
   ]);
-  const similarities = graph.addNode('MatMul', [
+  const innerProducts = graph.addNode('MatMul', [
     graph.addNode('Gather', [rowVectors, rotations], { axis: 1 }),
     graph.addNode('Transpose', [columnVectors]),
   ]);
   const [rowNorms, columnNorms] = [rowVectors, columnVectors].map(vectors =>
     graph.addNode('ReduceL2', [vectors], { axes: [1], keepdims: 0 }),
   );
-  const thresholds = graph.addNode('Mul', [
+  const normProducts = graph.addNode('Mul', [
     graph.addNode('Unsqueeze', [rowNorms, [1, 2]]),
-    graph.addNode('Mul', [
-      columnNorms,
-      graph.addInput('threshold', 'float32', [1]),
-    ]),
+    columnNorms,
   ]);
-  return graph.addNode('Sub', [similarities, thresholds]);
+  return { innerProducts, normProducts };
+}
+
+function sliceFirstTransposition(graph: GraphBuilder, cells: Value): Value {
+  return graph.addNode('Slice', [cells, [0], [1], [1]]);
 }
 
 function splitRows(

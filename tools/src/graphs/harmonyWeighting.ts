@@ -1,20 +1,20 @@
+import { LOOP_LAGS } from '@akin/engine/src/harmony/parameters';
+
 import type { GraphBuilder, Value } from './graphBuilder';
 
 const TRACK_MEAN_WEIGHT = 0.9;
 /** A vector much shorter than this, such as that of silence, is not scaled up to unit length. */
 const NORM_FLOOR = 0.07;
-/** Loops of about 2 to 15 s count as repetition. */
-const MIN_LAG_FRAMES = 4;
-const MAX_LAG_FRAMES = 24;
-const REPETITION_RADIUS_FRAMES = 7;
-/** The weight of a frame falls from 1 to `REPEATED_WEIGHT` between these similarities to its past. */
+const MAX_LAG = Math.max(...LOOP_LAGS);
+const REPETITION_RADIUS_STEPS = 7;
+/** The weight of a step falls from 1 to `REPEATED_WEIGHT` between these similarities to its past. */
 const NOVEL_SIMILARITY = 0.35;
 const REPEATED_SIMILARITY = 0.8;
 const REPEATED_WEIGHT = 0.15;
 
 /**
- * `vectors` `[frame, element]` → `weightedVectors` and their `totalWeight`. The squared
- * length of a weighted vector, at most 1, says how much a match of that frame is worth.
+ * `vectors` `[step, element]` → `weightedVectors` and their `totalWeight`. The squared
+ * length of a weighted vector, at most 1, says how much a match of that step is worth.
  *
  * Subtracting the track's mean makes a shared key count for little, and shortening
  * the vectors that repeat the last few bars does the same for a shared loop.
@@ -22,7 +22,7 @@ const REPEATED_WEIGHT = 0.15;
 export function buildWeightingGraph(graph: GraphBuilder): void {
   const centred = subtractTrackMean(
     graph,
-    graph.addInput('vectors', 'float32', ['frame', 'element']),
+    graph.addInput('vectors', 'float32', ['step', 'element']),
   );
   const squaredNorms = graph.addNode('ReduceSumSquare', [centred], {
     axes: [1],
@@ -69,31 +69,23 @@ function subtractTrackMean(graph: GraphBuilder, vectors: Value): Value {
   return graph.addNode('Sub', [vectors, graph.addNode('Mul', [mean, shares])]);
 }
 
-/** Returns `[frame, 1]`: the mean similarity of the surrounding frames to those at the best lag before. */
+/** Returns `[step, 1]`: the mean similarity of the surrounding steps to those at the best lag before. */
 function addRepetition(graph: GraphBuilder, directions: Value): Value {
-  const padded = graph.addNode('Pad', [directions, [MAX_LAG_FRAMES, 0, 0, 0]]);
-  const similaritiesByLag = Array.from(
-    { length: MAX_LAG_FRAMES - MIN_LAG_FRAMES + 1 },
-    (_, index) => {
-      const lag = MIN_LAG_FRAMES + index;
-      const delayed = graph.addNode('Slice', [
-        padded,
-        [MAX_LAG_FRAMES - lag],
-        [-lag],
-      ]);
-      return graph.addNode('ReduceSum', [
-        graph.addNode('Mul', [directions, delayed]),
-        [1],
-      ]);
-    },
-  );
+  const padded = graph.addNode('Pad', [directions, [MAX_LAG, 0, 0, 0]]);
+  const similaritiesByLag = LOOP_LAGS.map(lag => {
+    const delayed = graph.addNode('Slice', [padded, [MAX_LAG - lag], [-lag]]);
+    return graph.addNode('ReduceSum', [
+      graph.addNode('Mul', [directions, delayed]),
+      [1],
+    ]);
+  });
   const similarities = graph.addNode('Concat', similaritiesByLag, { axis: 1 });
   const smoothed = graph.addNode(
     'AveragePool',
     [graph.addNode('Unsqueeze', [similarities, [0, 1]])],
     {
-      kernel_shape: [2 * REPETITION_RADIUS_FRAMES + 1, 1],
-      pads: [REPETITION_RADIUS_FRAMES, 0, REPETITION_RADIUS_FRAMES, 0],
+      kernel_shape: [2 * REPETITION_RADIUS_STEPS + 1, 1],
+      pads: [REPETITION_RADIUS_STEPS, 0, REPETITION_RADIUS_STEPS, 0],
     },
   );
   return graph.addNode(

@@ -18,7 +18,6 @@ _WINDOW_SEGMENT_COUNT = 27
 _WINDOW_HOP_SEGMENTS = 6
 # Lets a track of 7 s fill one window.
 _WINDOW_PADDING_SEGMENTS = 9
-_TRACK_MEAN_WEIGHT = 0.7
 
 
 class _JoinFramePairs(nn.Module):
@@ -33,7 +32,7 @@ class CoverNetwork(nn.Module):
         super().__init__()
         self.trunk = nn.Sequential(
             _JoinFramePairs(),
-            PitchConvolution(2 * ACTIVATION_CHANNEL_COUNT, _FINE_CHANNEL_COUNT),
+            PitchConvolution(4 * ACTIVATION_CHANNEL_COUNT, _FINE_CHANNEL_COUNT),
             ResidualBlock(_FINE_CHANNEL_COUNT, 1),
             _JoinFramePairs(),
             nn.Linear(2 * _FINE_CHANNEL_COUNT, _CHANNEL_COUNT),
@@ -57,11 +56,14 @@ class CoverNetwork(nn.Module):
         Both are `[batch, segment, pitch class, channel]`.
         """
         channels = activations.reshape(*activations.shape[:2], ACTIVATION_CHANNEL_COUNT, 12)
-        features = self.trunk(channels.transpose(2, 3) / 50)
+        scaled = channels.transpose(2, 3) / 64
+        # The square root keeps the weak activations of a noisy recording in play.
+        features = self.trunk(torch.cat((scaled, 2 * scaled.sqrt() - 0.5), dim=3))
         segments = self.segment_head(features).float()
         # Audio without pitch is equal in all pitch classes, so its embedding is short.
         centred = segments - segments.mean(dim=2, keepdim=True)
-        return _normalise_segments(centred, norm_floor=1), self.pattern_head(features)
+        norms = (centred.square().sum(dim=(2, 3), keepdim=True) + 1).sqrt()
+        return centred / norms, self.pattern_head(features)
 
     def embed_windows(self, mean_patterns: Tensor) -> Tensor:
         """Map `[window, pitch class, channel]` to unit vectors that ignore transposition."""
@@ -78,7 +80,6 @@ class CoverModel(nn.Module):
 
     def forward(self, activations: Tensor) -> tuple[Tensor, Tensor]:
         segments, patterns = self.network(activations[None].float())
-        centred = segments - _TRACK_MEAN_WEIGHT * segments.mean(dim=1, keepdim=True)
         mean_patterns = functional.avg_pool1d(
             patterns[0].permute(1, 2, 0),
             _WINDOW_SEGMENT_COUNT,
@@ -87,10 +88,6 @@ class CoverModel(nn.Module):
             count_include_pad=False,
         )
         return (
-            _normalise_segments(centred, norm_floor=0.1)[0].transpose(1, 2).flatten(1),
+            segments[0].transpose(1, 2).flatten(1),
             self.network.embed_windows(mean_patterns.permute(2, 0, 1)),
         )
-
-
-def _normalise_segments(segments: Tensor, norm_floor: float) -> Tensor:
-    return segments / (segments.square().sum(dim=(2, 3), keepdim=True) + norm_floor).sqrt()

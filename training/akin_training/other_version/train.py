@@ -14,7 +14,7 @@ from akin_training.training_loop import run_schedules, start_run
 from akin_training.versions.recording import FRAME_COUNT
 
 _SEED = 1
-_STEP_COUNT = 4000
+_STEP_COUNT = 3000
 _LEARNING_RATE = 0.004
 _WORK_COUNT = 32
 _ANCHOR_COUNT = 192
