@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useServices } from '../../state/services';
+import { useKeepAwake } from '../../state/useKeepAwake';
 
 /** Bridges the interval between two progress reports. */
 const PROGRESS_TIMING = { duration: 100, easing: Easing.linear };
@@ -25,7 +26,7 @@ export interface Playback {
   readonly togglePlayback: () => void;
 }
 
-/** Plays a local or HTTP file. It pauses when another file starts or the screen loses focus. */
+/** Plays a local file. It pauses when another file starts or the screen loses focus. */
 export function usePlayback(uri: string): Playback {
   const { playbackService } = useServices();
   const [status, setStatus] = useState<Playback['status']>('paused');
@@ -35,6 +36,8 @@ export function usePlayback(uri: string): Playback {
   const stopRef = useRef<() => void>(null);
   const isPlaying = status === 'loading' || status === 'playing';
 
+  // Locking the screen would stop the playback.
+  useKeepAwake(isPlaying);
   useFocusEffect(
     useCallback(
       () => () => {

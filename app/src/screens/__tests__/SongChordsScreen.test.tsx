@@ -63,3 +63,11 @@ it('reports a song that cannot be played', async () => {
     await screen.findByText('This song could not be played'),
   ).toBeOnTheScreen();
 });
+
+it('keeps the screen awake while a song plays', async () => {
+  const { keepAwake } = await openSongChords();
+
+  await pressButton('Play Paper Lanterns');
+
+  expect(keepAwake.isActive).toBe(true);
+});
