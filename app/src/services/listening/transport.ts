@@ -64,7 +64,7 @@ export function createTransport(
           audioInterruptions,
           () => {
             // After an interruption, iOS does not restart the engine of an open session.
-            runCommand(closeDevice);
+            runCommand(closeDeviceImmediately);
             listener.onInterruption();
           },
         ),
@@ -104,23 +104,33 @@ export function createTransport(
     listener.onSchedule(createStoppedSchedule(stoppedProgress));
   }
 
-  async function closeDevice(): Promise<void> {
-    stopVoices(null);
+  async function closeSession(): Promise<void> {
     if (device) {
       const { session, removeInterruptionListener } = device;
       device = null;
       removeInterruptionListener();
-      await new Promise<void>(resolve =>
-        setTimeout(resolve, 1000 * RELEASE_SECONDS),
-      );
       await session.close();
     }
+  }
+
+  /** Waits for no fade, because Android runs no timer while the app is in the background. */
+  async function closeDeviceImmediately(): Promise<void> {
+    stopVoices(null);
+    await closeSession();
+  }
+
+  async function fadeOutAndCloseDevice(): Promise<void> {
+    stopVoices(null);
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, 1000 * RELEASE_SECONDS),
+    );
+    await closeSession();
   }
 
   function runCommand(command: () => unknown): void {
     enqueue(command).catch(error => {
       logError(error);
-      enqueue(closeDevice).catch(logError);
+      enqueue(closeDeviceImmediately).catch(logError);
       listener.onFailure();
     });
   }
@@ -131,6 +141,6 @@ export function createTransport(
       runCommand(() => playVoices(voices, progress)),
     stopVoices: progress => runCommand(() => stopVoices(progress)),
     setGains: gains => runCommand(() => device?.mixer.setGains(gains)),
-    closeDevice: () => runCommand(closeDevice),
+    closeDevice: () => runCommand(fadeOutAndCloseDevice),
   };
 }

@@ -158,3 +158,13 @@ it('opens a new audio session after an interruption', async () => {
   expect(openSession).toHaveBeenCalledTimes(1);
   expect(audioOutput.openSessionCount).toBe(1);
 });
+
+it('closes the audio session after an interruption although no timer fires', async () => {
+  const { advanceSeconds, audioInterruptions, audioOutput } =
+    await startTestPlayer();
+
+  audioInterruptions.emitInterruption('focus_lost');
+  await advanceSeconds(0);
+
+  expect(audioOutput.openSessionCount).toBe(0);
+});
