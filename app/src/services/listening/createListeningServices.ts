@@ -13,6 +13,7 @@ export function createListeningServices(
   { repositories, trackService }: CoreServices,
 ): ListeningServices {
   const spanCache = createSpanCache(trackService);
+  trackService.addDecodingListener(spanCache.evictUnlessTrackMatches);
   repositories.comparisons.subscribe(changes => {
     for (const [comparisonId, comparison] of changes) {
       if (!comparison) {

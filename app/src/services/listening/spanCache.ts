@@ -6,7 +6,7 @@ import type { TrackService } from '../tracks/trackService';
 import { cutBlocks, hasSpan, type AudioBlocks } from './audioBlocks';
 import { createClip, type Clip } from './clip';
 import { addMargins, type Excerpt } from './excerpts';
-import type { Pair, Side } from './sides';
+import { SIDES, type Pair, type Side } from './sides';
 
 /** The playable content of one comparison. */
 export interface Playlist {
@@ -24,6 +24,8 @@ export interface SpanCache {
    */
   loadClip(playlist: Playlist, excerpt: Excerpt, side: Side): Promise<Clip>;
   evictComparison(comparisonId: string): void;
+  /** Empties the cache, unless `localUri` is a track of the cached comparison. */
+  evictUnlessTrackMatches(localUri: string): void;
 }
 
 export function createSpanCache(
@@ -31,7 +33,7 @@ export function createSpanCache(
 ): SpanCache {
   const enqueue = pLimit(1);
   let entry: {
-    comparisonId: string;
+    playlist: Playlist;
     blocksBySide: Map<Side, AudioBlocks>;
   } | null = null;
 
@@ -40,8 +42,8 @@ export function createSpanCache(
     excerpt: Excerpt,
     side: Side,
   ): Promise<Clip> {
-    if (entry?.comparisonId !== playlist.comparisonId) {
-      entry = { comparisonId: playlist.comparisonId, blocksBySide: new Map() };
+    if (entry?.playlist.comparisonId !== playlist.comparisonId) {
+      entry = { playlist, blocksBySide: new Map() };
     }
     const { blocksBySide } = entry;
     let blocks = blocksBySide.get(side);
@@ -69,7 +71,14 @@ export function createSpanCache(
     loadClip: (playlist, excerpt, side) =>
       enqueue(loadClip, playlist, excerpt, side),
     evictComparison(comparisonId) {
-      if (entry?.comparisonId === comparisonId) {
+      if (entry?.playlist.comparisonId === comparisonId) {
+        entry = null;
+      }
+    },
+    evictUnlessTrackMatches(localUri) {
+      if (
+        SIDES.every(side => entry?.playlist.tracks[side].localUri !== localUri)
+      ) {
         entry = null;
       }
     },

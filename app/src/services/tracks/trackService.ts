@@ -45,6 +45,8 @@ export interface TrackService {
     sampleRateHz: number,
     consumeAudio: (audio: DecodedAudio) => Result | Promise<Result>,
   ): Promise<Result>;
+  /** Calls `listener` before each decode, so that a cache can free its memory first. */
+  addDecodingListener(listener: (localUri: string) => void): void;
 }
 
 export function createTrackService(
@@ -53,6 +55,7 @@ export function createTrackService(
   storageCleaner: StorageCleaner,
 ): TrackService {
   const enqueueDecoding = pLimit(1);
+  const decodingListeners: ((localUri: string) => void)[] = [];
 
   const decodeTrack: TrackService['decodeTrack'] = async (
     { localUri },
@@ -63,11 +66,12 @@ export function createTrackService(
       throw new AudioMissingError(localUri);
     }
     // An async function would keep the samples alive until `consumeAudio` had finished.
-    return enqueueDecoding(() =>
-      audioDecoder
+    return enqueueDecoding(() => {
+      decodingListeners.forEach(listener => listener(localUri));
+      return audioDecoder
         .decodeFile(fileStore.getUri(localUri), sampleRateHz)
-        .then(consumeAudio, throwUnreadableError),
-    );
+        .then(consumeAudio, throwUnreadableError);
+    });
   };
 
   /** Gives the file the extension of its content, by which the phone selects a decoder. */
@@ -146,6 +150,10 @@ export function createTrackService(
     },
 
     decodeTrack,
+
+    addDecodingListener(listener) {
+      decodingListeners.push(listener);
+    },
   };
 }
 
