@@ -13,8 +13,8 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { LINE_WIDTH, useColors, type ColorName } from '../theme';
 import { useLayoutWidth } from './useLayoutWidth';
 
-const BAR_WIDTH = 1.5;
-const BAR_SPACING = 3;
+export const BAR_WIDTH = 1.5;
+export const BAR_SPACING = 3;
 const MAX_LEVEL = 100;
 const HIGHLIGHT_TINT_OPACITY = 0.09;
 

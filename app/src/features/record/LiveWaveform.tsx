@@ -10,10 +10,9 @@ import { View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useLayoutWidth } from '../../components/useLayoutWidth';
+import { BAR_SPACING, BAR_WIDTH } from '../../components/Waveform';
 import { LINE_WIDTH, useColors } from '../../theme';
 
-const BAR_WIDTH = 1.5;
-const BAR_SPACING = 3;
 /** The cursor advances to this fraction of the width, and then the bars scroll. */
 const MAX_CURSOR_FRACTION = 0.85;
 

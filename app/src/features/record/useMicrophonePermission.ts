@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { addForegroundListener } from '../../services/addForegroundListener';
 import type { PermissionStatus } from '../../services/capabilities/microphonePermission';
 import { logError } from '../../services/errors';
 import { useServices } from '../../state/services';
@@ -35,13 +35,9 @@ export function useMicrophonePermission(): {
       setStatus('denied');
     }
 
-    refreshStatus().catch(handleError);
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        refreshStatus().catch(handleError);
-      }
+    return addForegroundListener(() => {
+      refreshStatus().catch(handleError);
     });
-    return () => subscription.remove();
   }, [microphonePermission]);
 
   return {
