@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -23,6 +23,10 @@ interface AppProps {
 export function App({ capabilities }: AppProps): ReactElement {
   const [services] = useState(() => createServices(capabilities));
   const isDark = useColorScheme() === 'dark';
+
+  // Android can destroy the activity and keep the JavaScript runtime. The next
+  // activity gets new services, which must be the only ones that write results.
+  useEffect(() => () => void services.abortAnalyses(), [services]);
 
   return (
     <GestureHandlerRootView>

@@ -34,6 +34,8 @@ export interface CoreServices {
   readonly storageCleaner: StorageCleaner;
   readonly trackService: TrackService;
   readonly wakeLock: WakeLock;
+  /** Stops every analysis. The next launch shows each as interrupted. */
+  abortAnalyses(): Promise<void>;
   /** Stops every analysis, then deletes every record and file. */
   eraseLocalData(): Promise<void>;
 }
@@ -72,6 +74,7 @@ export function createCoreServices(
     storageCleaner,
     trackService,
     wakeLock,
+    abortAnalyses: analysisQueue.abortAllTasks,
     async eraseLocalData() {
       await analysisQueue.abortAllTasks();
       await recordStore.deleteAllRecords();

@@ -139,3 +139,14 @@ it('returns to Home after a failed comparison is deleted', async () => {
     await screen.findByText('Compare your first two songs'),
   ).toBeOnTheScreen();
 });
+
+it('stops the analysis when the app is unmounted', async () => {
+  const resumeDecoding = await startSuspendedAnalysis();
+  const runModel = jest.spyOn(phone.inferenceRuntime, 'runModel');
+
+  await screen.unmountAsync();
+  resumeDecoding();
+  await waitFor(() => expect(phone.keepAwake.isActive).toBe(false));
+
+  expect(runModel).not.toHaveBeenCalled();
+});
