@@ -55,6 +55,14 @@ describe('importTrack', () => {
     });
   });
 
+  it('accepts an M4A file with a 3GPP brand', async () => {
+    const filePath = createAudioFile(createSine(11), 'm4a', ['-brand', '3gp4']);
+
+    expect(await importTestTrack(services, filePath)).toMatchObject({
+      format: 'm4a',
+    });
+  });
+
   it.each([
     ['a 6-second file', 'too_short', () => createAudioFile(createSine(6))],
     ['silence', 'silent', () => createAudioFile(createSilence(11))],

@@ -9,6 +9,8 @@ const FORMATS_BY_MIME_TYPE: Readonly<Partial<Record<string, Track['format']>>> =
   {
     'audio/mpeg': 'mp3',
     'video/mp4': 'm4a',
+    // Some Android voice recorders write M4A files with a 3GPP brand.
+    'video/3gpp': 'm4a',
     'audio/x-wav': 'wav',
     'audio/flac': 'flac',
   };
