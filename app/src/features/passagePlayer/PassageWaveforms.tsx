@@ -58,15 +58,16 @@ export function PassageWaveforms({
     />
   ));
   const leadSpan = spans[audibleSides[0]];
+  const positionMs =
+    leadSpan.startMs + schedule.startProgress * getDurationMs(leadSpan);
+  const statusText = failure ? 'No audio' : 'Preparing audio';
 
   return (
     <View>
       {captions.A}
       <DragArea
         accessibilityLabel="Position"
-        valueText={formatTime(
-          leadSpan.startMs + schedule.startProgress * getDurationMs(leadSpan),
-        )}
+        valueText={clips ? formatTime(positionMs) : statusText}
         onDrag={fraction =>
           SIDES.forEach(side => playheads[side].set(toProgress(fraction)))
         }
@@ -93,9 +94,7 @@ export function PassageWaveforms({
         {!clips && (
           <View style={[StyleSheet.absoluteFill, styles.status]}>
             {!failure && <Spinner />}
-            <Text variant="label">
-              {failure ? 'No audio' : 'Preparing audio'}
-            </Text>
+            <Text variant="label">{statusText}</Text>
           </View>
         )}
       </DragArea>

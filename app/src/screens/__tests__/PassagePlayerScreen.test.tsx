@@ -43,12 +43,17 @@ describe('content', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('moves to the next passage, and no further than the last', async () => {
+  it('moves to the next passage', async () => {
     await openPassage();
 
     await pressButton('Next passage');
 
     expect(screen.getByText('Passage 2 of 2')).toBeOnTheScreen();
+  });
+
+  it('disables Next on the last passage', async () => {
+    await openPassage({ passages: [MELODY_PASSAGE] });
+
     expect(screen.getByLabelText('Next passage')).toBeDisabled();
   });
 
@@ -187,6 +192,16 @@ describe('loading', () => {
     expect(await screen.findByText('Preparing audio')).toBeOnTheScreen();
   });
 
+  it('tells a screen reader that the audio is being prepared', async () => {
+    suspendDecoding(await openResults());
+
+    await pressButton(/^Play passage 1:/);
+
+    expect(await screen.findByLabelText('Position')).toHaveAccessibilityValue({
+      text: 'Preparing audio',
+    });
+  });
+
   it('does not start when the app goes to the background meanwhile', async () => {
     suspendDecoding(await openResults());
     await pressButton(/^Play passage 1:/);
@@ -209,7 +224,7 @@ describe('loading', () => {
     expect(decodeFile).not.toHaveBeenCalled();
   });
 
-  it('names the song whose audio is missing, and leaves the result readable', async () => {
+  it('names the song whose audio is missing', async () => {
     const { fileStore } = await openResults();
     await fileStore.deleteAllFiles();
 
@@ -218,7 +233,16 @@ describe('loading', () => {
     expect(
       await screen.findByText(/“Paper Lanterns” is no longer on this phone/),
     ).toBeOnTheScreen();
+  });
+
+  it('leaves the result readable when the audio is missing', async () => {
+    const { fileStore } = await openResults();
+    await fileStore.deleteAllFiles();
+    await pressButton(/^Play passage 1:/);
+    await screen.findByText('The audio is missing');
+
     await pressButton('Back');
+
     expect(await findScoreRing()).toBeOnTheScreen();
   });
 

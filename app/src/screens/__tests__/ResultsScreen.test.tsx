@@ -115,7 +115,7 @@ describe('explanations', () => {
     expect(screen.getByText(/^The score is an average/)).toBeOnTheScreen();
   });
 
-  it('says how unusual a dimension is and what it counts for', async () => {
+  it('says how unusual a dimension is', async () => {
     await openResults();
 
     await pressButton(/^Melody:/);
@@ -123,6 +123,13 @@ describe('explanations', () => {
     expect(
       screen.getByText('Closer than 97 of 100 unrelated pairs.'),
     ).toBeOnTheScreen();
+  });
+
+  it('says what a dimension counts for', async () => {
+    await openResults();
+
+    await pressButton(/^Melody:/);
+
     expect(
       screen.getByText('Counts for 35% of the average.'),
     ).toBeOnTheScreen();
