@@ -19,7 +19,7 @@ export async function openCatalogueDatabase(
   url: string,
 ): Promise<CatalogueDatabase> {
   await createDatabaseIfMissing(url);
-  const database = connectDatabase<CatalogueSchema>(url, createLogger('warn'));
+  const database = connectDatabase<CatalogueSchema>(url, createLogger('error'));
   try {
     await migrateCatalogue(database);
     return database;

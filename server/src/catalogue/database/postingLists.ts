@@ -7,7 +7,7 @@ import type { CatalogueDatabase } from './schema';
 
 /**
  * A posting is the top byte of its hash (int8), the song id (int32) and the time
- * index (uint16). The bucket gives the other bits. A row per posting would be eight times as large.
+ * index (uint16). The bucket gives the other bits. A row per posting would be several times as large.
  */
 export const POSTING_BYTES = 7;
 const SONG_ID_OFFSET = 1;
@@ -23,6 +23,7 @@ const BUCKETS_PER_WRITE = 250;
 const BUCKETS_PER_READ = 2500;
 
 type IndexLandmark = Pick<Landmark, 'hash' | 'timeIndex'>;
+type ListHeader = [bucket: number, byteCount: number];
 
 export function encodePosting(
   songId: number,
@@ -35,25 +36,39 @@ export function encodePosting(
   return bytes;
 }
 
+async function groupByBucket(
+  database: CatalogueDatabase,
+  landmarks: readonly IndexLandmark[],
+): Promise<Map<number, IndexLandmark[]>> {
+  const { bucketMask } = await getCatalogueState(database);
+  const groups = new Map<number, IndexLandmark[]>();
+  for (const landmark of landmarks) {
+    const bucket = landmark.hash & bucketMask;
+    const group = groups.get(bucket);
+    if (group) {
+      group.push(landmark);
+    } else {
+      groups.set(bucket, [landmark]);
+    }
+  }
+  return groups;
+}
+
 /** `transaction` must hold the lock of `lockCatalogueState`. */
 export async function appendPostings(
   transaction: CatalogueDatabase,
   songId: number,
   landmarks: readonly IndexLandmark[],
 ): Promise<void> {
-  const { bucketMask } = await getCatalogueState(transaction);
-  const postingsByBucket = new Map<number, Buffer[]>();
-  for (const landmark of landmarks) {
-    const bucket = landmark.hash & bucketMask;
-    postingsByBucket.set(bucket, [
-      ...(postingsByBucket.get(bucket) ?? []),
-      encodePosting(songId, landmark),
-    ]);
-  }
-
-  for (const batch of chunk([...postingsByBucket], BUCKETS_PER_WRITE)) {
+  for (const batch of chunk(
+    [...(await groupByBucket(transaction, landmarks))],
+    BUCKETS_PER_WRITE,
+  )) {
+    const postings = batch.map(([, group]) =>
+      Buffer.concat(group.map(landmark => encodePosting(songId, landmark))),
+    );
     const buckets = sql`${batch.map(([bucket]) => bucket)}::integer[]`;
-    const additions = sql`${batch.map(([, postings]) => Buffer.concat(postings))}::bytea[]`;
+    const additions = sql`${postings}::bytea[]`;
     // Foreign tables do not support `on conflict do update`.
     await sql`
       with updated as (
@@ -77,40 +92,60 @@ export async function findPostings(
   database: CatalogueDatabase,
   landmarks: readonly IndexLandmark[],
 ): Promise<Posting<number>[]> {
-  const { bucketMask } = await getCatalogueState(database);
-  const hashes = new Set(landmarks.map(({ hash }) => hash));
-  const buckets = new Set([...hashes].map(hash => hash & bucketMask));
-  const batches = await Promise.all(
-    chunk([...buckets], BUCKETS_PER_READ).map(async batch => {
-      const rows = await database
-        .selectFrom('postingLists')
-        .selectAll()
-        .where('bucket', '=', sql<number>`any(${batch}::integer[])`)
-        .where(sql`length(postings)`, '<', MAX_LIST_BYTES)
-        .execute();
-      return rows.flatMap(({ bucket, postings }) =>
-        decodePostings(bucket, postings, hashes),
-      );
-    }),
-  );
-  return batches.flat();
-}
-
-function decodePostings(
-  bucket: number,
-  bytes: Buffer,
-  hashes: ReadonlySet<number>,
-): Posting<number>[] {
+  const groups = await groupByBucket(database, landmarks);
   const postings: Posting<number>[] = [];
-  for (let offset = 0; offset < bytes.length; offset += POSTING_BYTES) {
-    const hash = (bytes[offset] << TOP_BYTE_SHIFT) | bucket;
-    if (hashes.has(hash)) {
-      postings.push({
-        hash,
-        recordingId: bytes.readInt32BE(offset + SONG_ID_OFFSET),
-        timeIndex: bytes.readUInt16BE(offset + TIME_INDEX_OFFSET),
-      });
+
+  async function readBatch(buckets: readonly number[]): Promise<void> {
+    const { lists, bytes } = await readPostingLists(database, buckets);
+    let start = 0;
+    for (const [bucket, byteCount] of lists) {
+      for (const hash of new Set(
+        groups.get(bucket)?.map(landmark => landmark.hash),
+      )) {
+        for (
+          let offset = start;
+          offset < start + byteCount;
+          offset += POSTING_BYTES
+        ) {
+          if (bytes[offset] === hash >>> TOP_BYTE_SHIFT) {
+            postings.push(decodePosting(hash, bytes, offset));
+          }
+        }
+      }
+      start += byteCount;
     }
   }
+
+  await Promise.all(chunk([...groups.keys()], BUCKETS_PER_READ).map(readBatch));
   return postings;
+}
+
+/** Returns the lists concatenated, because a row for each would cost more than the lookup. */
+function readPostingLists(
+  database: CatalogueDatabase,
+  buckets: readonly number[],
+): Promise<{ lists: ListHeader[]; bytes: Buffer }> {
+  return database
+    .selectFrom('postingLists')
+    .select([
+      sql<
+        ListHeader[]
+      >`coalesce(json_agg(array[bucket, length(postings)]), '[]')`.as('lists'),
+      sql<Buffer>`coalesce(string_agg(postings, ''), '')`.as('bytes'),
+    ])
+    .where('bucket', '=', sql<number>`any(${buckets})`)
+    .where(sql`length(postings)`, '<', MAX_LIST_BYTES)
+    .executeTakeFirstOrThrow();
+}
+
+function decodePosting(
+  hash: number,
+  bytes: Buffer,
+  offset: number,
+): Posting<number> {
+  return {
+    hash,
+    recordingId: bytes.readInt32BE(offset + SONG_ID_OFFSET),
+    timeIndex: bytes.readUInt16BE(offset + TIME_INDEX_OFFSET),
+  };
 }
