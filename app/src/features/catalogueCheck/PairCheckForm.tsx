@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tabs } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
-import { SIDES, type Side } from '../../services/listening/sides';
+import type { Side } from '../../services/listening/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { SPACING, useIsSmallScreen } from '../../theme';
+import { SideTabs } from '../results/SideTabs';
 import { CheckForm } from './CheckForm';
-
-const TAB_OPTIONS = SIDES.map(side => ({ value: side, label: `Song ${side}` }));
 
 /** Checks either song of a comparison. */
 export function PairCheckForm({
@@ -27,7 +25,7 @@ export function PairCheckForm({
       isSoloMelody={records.result[`track${side}`].isSoloMelody}
     >
       <View style={styles.tabs}>
-        <Tabs options={TAB_OPTIONS} value={side} onValueChange={setSide} />
+        <SideTabs value={side} onValueChange={setSide} />
       </View>
       <View style={styles.song}>
         <Text variant="heading" numberOfLines={2}>

@@ -9,17 +9,15 @@ import { Notation } from '../../components/Notation';
 import { Notice } from '../../components/Notice';
 import { PlayButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
-import { Tabs } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
-import { SIDES, type Side } from '../../services/listening/sides';
+import type { Side } from '../../services/listening/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { useTrackPlayback } from '../playback/useTrackPlayback';
+import { SideTabs } from '../results/SideTabs';
 import { describeTempo } from '../results/trackDescriptions';
 import { ChordChart } from './ChordChart';
-
-const TAB_OPTIONS = SIDES.map(side => ({ value: side, label: `Song ${side}` }));
 
 export function SongChordsView({
   records,
@@ -72,7 +70,7 @@ export function SongChordsView({
       }
     >
       <View style={styles.heading}>
-        <Tabs options={TAB_OPTIONS} value={side} onValueChange={setSide} />
+        <SideTabs value={side} onValueChange={setSide} />
         <Text
           role="heading"
           variant="heading"
