@@ -33,6 +33,8 @@ export interface StorageCleaner {
     ids: readonly string[],
     saveReferences: () => Promise<void>,
   ): Promise<void>;
+  /** Resolves to true if a stored comparison or another source refers to the track. */
+  isTrackReferenced(trackId: string): Promise<boolean>;
   /** `releasedIds` are tracks and results that just lost a reference. Never rejects. */
   removeUnusedData(releasedIds?: readonly (string | null)[]): Promise<void>;
 }
@@ -53,26 +55,35 @@ export function createStorageCleaner(
     return fileNames.map(fileName => `${directory}/${fileName}`);
   }
 
-  /** Returns a predicate that is true for the id of an unused track or result. */
-  async function loadUnusedIdPredicate(): Promise<(id: string) => boolean> {
-    const retainedIds = [...retainCounts.keys()];
+  async function loadReferences(): Promise<{
+    referencedIds: readonly (string | null)[];
+    hasDamagedRecord: boolean;
+  }> {
     const comparisonIds = await comparisons.listIds();
     const records = await comparisons.getRecords(comparisonIds);
     const referencedTrackIds = await Promise.all(
       trackReferenceSources.map(listTrackIds => listTrackIds()),
     );
-    const usedIds = new Set([
-      ...retainedIds,
-      ...referencedTrackIds.flat(),
-      ...records.flatMap(record => [
-        record.trackAId,
-        record.trackBId,
-        record.resultId,
-      ]),
-    ]);
+    return {
+      referencedIds: [
+        ...referencedTrackIds.flat(),
+        ...records.flatMap(record => [
+          record.trackAId,
+          record.trackBId,
+          record.resultId,
+        ]),
+      ],
+      hasDamagedRecord: records.length < comparisonIds.length,
+    };
+  }
+
+  /** Returns a predicate that is true for the id of an unused track or result. */
+  async function loadUnusedIdPredicate(): Promise<(id: string) => boolean> {
+    const retainedIds = [...retainCounts.keys()];
+    const { referencedIds, hasDamagedRecord } = await loadReferences();
+    const usedIds = new Set([...retainedIds, ...referencedIds]);
 
     // The references of a damaged comparison are unknown, and a recording cannot be replaced.
-    const hasDamagedRecord = records.length < comparisonIds.length;
     return id =>
       !usedIds.has(id) && (!hasDamagedRecord || allReleasedIds.has(id));
   }
@@ -150,6 +161,9 @@ export function createStorageCleaner(
       } finally {
         ids.forEach(releaseRecord);
       }
+    },
+    async isTrackReferenced(trackId) {
+      return (await loadReferences()).referencedIds.includes(trackId);
     },
     removeUnusedData,
   };

@@ -1,8 +1,11 @@
+import { useEffect, useState } from 'react';
 import { atomFamily, useRecoilValue } from 'recoil';
 
 import type { ErrorCode } from '../repositories/comparison';
 import type { Track } from '../repositories/track';
+import { logError } from '../services/errors';
 import type { Loaded } from './recordState';
+import { useServices } from './services';
 import { useTrack } from './tracks';
 
 /** `single` is the song of a catalogue check that has no comparison. */
@@ -21,11 +24,7 @@ export type SlotContent =
       readonly fileName: string | null;
       readonly errorCode: ErrorCode;
     }
-  | {
-      readonly status: 'filled';
-      readonly trackId: string;
-      readonly isRecentSong?: boolean;
-    };
+  | { readonly status: 'filled'; readonly trackId: string };
 
 export const slotContentState = atomFamily<SlotContent, SlotName>({
   key: 'slotContent',
@@ -38,12 +37,21 @@ export function useSlotTrack(slot: SlotName): Loaded<Track> {
   return useTrack(content.status === 'filled' ? content.trackId : null);
 }
 
+/** True for a recording that no comparison or check keeps, and while that is not yet known. */
 export function useHasUnsavedRecording(slot: SlotName): boolean {
-  const content = useRecoilValue(slotContentState(slot));
+  const { storageCleaner } = useServices();
   const track = useSlotTrack(slot);
-  return (
-    track?.source === 'mic' &&
-    content.status === 'filled' &&
-    !content.isRecentSong
-  );
+  const recordingId = track?.source === 'mic' ? track.id : null;
+  const [savedRecordingId, setSavedRecordingId] = useState<string>();
+
+  useEffect(() => {
+    if (recordingId) {
+      storageCleaner
+        .isTrackReferenced(recordingId)
+        .then(isReferenced => isReferenced && setSavedRecordingId(recordingId))
+        .catch(logError);
+    }
+  }, [recordingId, storageCleaner]);
+
+  return recordingId !== null && recordingId !== savedRecordingId;
 }

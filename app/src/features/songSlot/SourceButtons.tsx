@@ -23,7 +23,7 @@ export function SourceButtons({
   readonly slot: SlotName;
 }): ReactElement {
   const navigation = useNavigation();
-  const { chooseFile, setRecentSong } = useSongSlot(slot);
+  const { chooseFile, setTrack } = useSongSlot(slot);
   const fileChoice = useAsyncAction(chooseFile);
   const hasRecentSongs = Boolean(useTrackIds()?.length);
   const [isChoosingRecent, setIsChoosingRecent] = useState(false);
@@ -65,7 +65,7 @@ export function SourceButtons({
       <RecentSongsSheet
         isVisible={isChoosingRecent}
         onClose={() => setIsChoosingRecent(false)}
-        onChoose={setRecentSong}
+        onChoose={setTrack}
       />
     </View>
   );

@@ -14,7 +14,6 @@ interface SongSlotActions {
   /** Opens the file picker and imports the choice. A failure is shown in the slot. */
   chooseFile(): Promise<void>;
   setTrack(trackId: string): void;
-  setRecentSong(trackId: string): void;
   clearSlot(): void;
 }
 
@@ -71,8 +70,6 @@ export function useSongSlot(slot: SlotName): SongSlotActions {
         }
       },
       setTrack: trackId => setContent({ status: 'filled', trackId }),
-      setRecentSong: trackId =>
-        setContent({ status: 'filled', trackId, isRecentSong: true }),
       clearSlot: () => setContent({ status: 'empty' }),
     }),
     [capabilities, setContent, storageCleaner, trackService],

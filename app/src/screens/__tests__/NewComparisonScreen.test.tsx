@@ -148,6 +148,19 @@ it('compares recent songs without decoding them again', async () => {
   expect(await findScoreRing()).toBeOnTheScreen();
 });
 
+it('removes a recording that a comparison keeps without a question', async () => {
+  const phone = createTestCapabilities();
+  const { services, trackA } = await storeComparison(phone);
+  await services.repositories.tracks.updateRecord(trackA.id, { source: 'mic' });
+  await openNewComparison(phone);
+  await pressButton('Use a recent song as song A');
+  await pressButton('Paper Lanterns');
+
+  await pressButton('Remove song A');
+
+  expect(screen.getByLabelText('Choose file for song A')).toBeOnTheScreen();
+});
+
 it('starts one comparison for a double tap', async () => {
   const phone = await renderApp();
   await fillBothSlots(phone);
