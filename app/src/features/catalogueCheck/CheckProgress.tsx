@@ -51,6 +51,7 @@ export function CheckProgress({ check, track }: CheckWithTrack): ReactElement {
           <Button
             variant="secondary"
             label="Cancel"
+            ignoresEarlyPress
             disabled={uploadFraction === 1}
             onPress={cancellation.run}
           />

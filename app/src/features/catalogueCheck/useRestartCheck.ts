@@ -17,6 +17,10 @@ export function useRestartCheck(
       storageCleaner.registerNewTrack(trackId);
     }
     await checkService.deleteCheck(checkId);
-    navigation.dispatch(StackActions.replace('CatalogueCheck', { trackId }));
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('CatalogueCheck', { trackId }));
+    } else if (trackId) {
+      storageCleaner.releaseRecord(trackId);
+    }
   });
 }
