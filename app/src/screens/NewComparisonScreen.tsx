@@ -10,8 +10,8 @@ import { PageTitle } from '../components/PageTitle';
 import { Screen } from '../components/Screen';
 import { describeError } from '../features/errors/describeError';
 import { CoverCheckToggle } from '../features/newComparison/CoverCheckToggle';
-import { LeaveConfirmation } from '../features/newComparison/LeaveConfirmation';
 import { useNewComparison } from '../features/newComparison/useNewComparison';
+import { LeaveConfirmation } from '../features/songSlot/LeaveConfirmation';
 import { SongSlot } from '../features/songSlot/SongSlot';
 import { SPACING } from '../theme';
 

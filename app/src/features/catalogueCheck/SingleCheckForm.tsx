@@ -7,6 +7,7 @@ import { useServices } from '../../state/services';
 import { slotContentState, useSlotTrack } from '../../state/songSlots';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { describeRequestError } from '../errors/describeRequestError';
+import { LeaveConfirmation } from '../songSlot/LeaveConfirmation';
 import { SongSlot } from '../songSlot/SongSlot';
 import { CheckForm } from './CheckForm';
 
@@ -29,15 +30,18 @@ export function SingleCheckForm({
   );
 
   return (
-    <CheckForm
-      track={profile.errorCode ? null : track}
-      isSoloMelody={profile.value?.isSoloMelody}
-      hasUnsavedSong={slotContent.status !== 'empty'}
-    >
-      <SongSlot slot="single" initialTrackId={initialTrackId} />
-      {profile.errorCode && (
-        <Notice {...describeRequestError(profile.errorCode, track?.title)} />
-      )}
-    </CheckForm>
+    <>
+      <CheckForm
+        track={profile.errorCode ? null : track}
+        isSoloMelody={profile.value?.isSoloMelody}
+        hasUnsavedSong={slotContent.status !== 'empty'}
+      >
+        <SongSlot slot="single" initialTrackId={initialTrackId} />
+        {profile.errorCode && (
+          <Notice {...describeRequestError(profile.errorCode, track?.title)} />
+        )}
+      </CheckForm>
+      <LeaveConfirmation />
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FIXED_MATCHES } from '../../../../dev/server/fixedCatalogue';
 import {
@@ -18,7 +18,10 @@ import {
   createConnectedPhone,
   relaunchApp,
 } from '../../../../test/app/connectedPhone';
-import { pressControl } from '../../../../test/app/listeningSteps';
+import {
+  pressControl,
+  startRecording,
+} from '../../../../test/app/listeningSteps';
 import { pressButton, renderApp } from '../../../../test/app/renderApp';
 import {
   createAudioFile,
@@ -38,6 +41,11 @@ const server = setUpServerWithWorker();
 
 function findResults() {
   return screen.findByText(/^6 songs like/);
+}
+
+function createHummedTakeFile() {
+  const { melody, durationSeconds } = SONG_IN_A_MINOR;
+  return createAudioFile(synthesiseSong({ melody, durationSeconds }));
 }
 
 async function openSingleCheckForm(filePath: string) {
@@ -127,13 +135,24 @@ describe('the form', () => {
   });
 
   it('warns about a hummed take that has no comparison', async () => {
-    const { melody, durationSeconds } = SONG_IN_A_MINOR;
-
-    await openSingleCheckForm(
-      createAudioFile(synthesiseSong({ melody, durationSeconds })),
-    );
+    await openSingleCheckForm(createHummedTakeFile());
 
     expect(await screen.findByText('This sounds hummed')).toBeOnTheScreen();
+  });
+
+  it('asks before Back deletes a new recording', async () => {
+    const phone = await renderApp(await createConnectedPhone(server));
+    phone.audioRecorder.takePath = createHummedTakeFile();
+    await pressButton('Check one song');
+    await pressButton('Record your song');
+    await startRecording(phone, 12_000);
+    await pressButton('Stop');
+    await pressButton('Keep');
+    await screen.findByText('This sounds hummed');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your recording?')).toBeOnTheScreen();
   });
 
   it('opens on Retry once the connection is back', async () => {
@@ -234,6 +253,20 @@ describe('an unfinished check', () => {
     expect(
       await screen.findByRole('button', { name: 'Play Paper Lanterns' }),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the previous screen when the user leaves during Cancel', async () => {
+    const { phone } = await startStalledUpload();
+    let finishDeletion = () => {};
+    jest
+      .spyOn(phone.keyValueStore, 'removeMany')
+      .mockReturnValueOnce(new Promise(resolve => (finishDeletion = resolve)));
+    await pressButton('Cancel');
+
+    await pressButton('Back');
+    await act(async () => finishDeletion());
+
+    expect(screen.getByRole('heading', { name: 'Results' })).toBeOnTheScreen();
   });
 
   it('resumes after the app is killed, without a second charge', async () => {
