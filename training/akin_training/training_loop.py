@@ -24,21 +24,6 @@ def start_run(seed: int) -> np.random.Generator:
     return np.random.default_rng(seed)
 
 
-def train_model(
-    model: torch.nn.Module,
-    compute_batch_loss: Callable[[], torch.Tensor],
-    step_count: int,
-    learning_rate: float,
-    weight_decay: float = 0.01,
-) -> None:
-    """Minimise the loss with AdamW on a one-cycle schedule."""
-    optimiser = torch.optim.AdamW(model.parameters(), weight_decay=weight_decay, fused=True)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(
-        optimiser, learning_rate, total_steps=step_count, pct_start=0.1
-    )
-    run_schedules(model, compute_batch_loss, step_count, [schedule])
-
-
 def run_schedules(
     model: torch.nn.Module,
     compute_batch_loss: Callable[[], torch.Tensor],

@@ -6,7 +6,8 @@ export const RHYTHM_CALIBRATION: Calibration = {
   significanceCurve: [
     [-0.6, 0],
     [0, 10],
-    [0.55, 27],
+    [0.3, 25],
+    [0.6, 37],
     [1, 48],
     [1.5, 75],
     [2.2, 92],

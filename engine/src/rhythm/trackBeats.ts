@@ -1,5 +1,5 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import { computeMean, computeQuantile } from '../math/statistics';
+import { computeMean, computeQuantile, computeSum } from '../math/statistics';
 import type { Activations } from './computeActivations';
 import { estimateBeatPeriod } from './estimateBeatPeriod';
 import { findBeatPath } from './findBeatPath';
@@ -8,14 +8,14 @@ import { pickPeaks, selectPeakTimes } from './pickPeaks';
 
 /** Largest relative difference between a steady interval and the period. */
 const STEADY_INTERVAL_DEVIATION = 0.08;
-/** The grid starts and ends on an onset, because the model continues a beat into silence. */
 const MIN_ONSET_ACTIVATION = 0.2;
 const MIN_BEAT_COUNT = 8;
 /** Lowest product of regularity and beat activation that counts as a steady beat. */
 const MIN_CLARITY = 0.04;
-/** Below 105 BPM, one snare stroke per beat is a backbeat at double the tempo. */
-const MIN_HALVED_PERIOD_MS = 570;
+/** A backbeat can double a tempo below 105 BPM, and halve one above it. */
+const MIDDLE_PERIOD_MS = 570;
 const MIN_BACKBEAT_STRENGTH = 0.6;
+/** Share of the tracked duration that the backbeat must fill. */
 const MIN_BACKBEAT_SHARE = 0.5;
 
 export interface Beats {
@@ -32,22 +32,14 @@ export async function trackBeats(
   const beatPeaks = pickPeaks(activations.beat);
   await context.yieldIfNeeded();
   const { periodMs, regularity } = estimateBeatPeriod(beatPeaks);
-  const path = await findCountedBeats(activations, periodMs, context);
+  const frames = await findCountedBeats(activations, periodMs, context);
   await context.yieldIfNeeded();
-  const supported = path.filter(frame =>
-    TRANSCRIBED_KINDS.some(
-      kind => activations[kind][frame] >= MIN_ONSET_ACTIVATION,
-    ),
-  );
-  const frames = path.filter(
-    frame => frame >= supported[0] && frame <= supported[supported.length - 1],
-  );
   const strength = computeQuantile(
     frames.map(frame => activations.beat[frame]),
     0.75,
   );
   if (
-    supported.length < MIN_BEAT_COUNT ||
+    selectOnsetFrames(frames, activations).length < MIN_BEAT_COUNT ||
     regularity * strength < MIN_CLARITY
   ) {
     return { bpm: null, frames: [], timesMs: [] };
@@ -58,26 +50,49 @@ export async function trackBeats(
   return { bpm: computeBpm(timesMs), frames, timesMs };
 }
 
-/** The model counts fast rock in half time. Musicians count it with the snare on beats 2 and 4. */
+/** Musicians count with the snare on beats 2 and 4, which may be double or half the model's tempo. */
 async function findCountedBeats(
-  { beat, snare }: Activations,
+  activations: Activations,
   periodMs: number,
   context: AnalysisContext,
 ): Promise<number[]> {
-  const path = await findBeatPath(beat, periodMs, context);
+  const { beat, snare } = activations;
+  const path = trimPath(
+    await findBeatPath(beat, periodMs, context),
+    activations,
+  );
   const snareTimesMs = selectPeakTimes(pickPeaks(snare), MIN_BACKBEAT_STRENGTH);
-  const backbeatCount = selectSteadyIntervals(
-    listIntervals(snareTimesMs),
-    periodMs,
-  ).length;
-  if (
-    periodMs < MIN_HALVED_PERIOD_MS ||
-    backbeatCount < MIN_BACKBEAT_SHARE * path.length
-  ) {
+  const otherPeriodMs =
+    periodMs > MIDDLE_PERIOD_MS ? periodMs / 2 : periodMs * 2;
+  const backbeatMs = computeSum(
+    selectSteadyIntervals(listIntervals(snareTimesMs), 2 * otherPeriodMs),
+  );
+  if (backbeatMs <= MIN_BACKBEAT_SHARE * path.length * periodMs) {
     return path;
   }
   const combined = beat.map((value, frame) => value + snare[frame]);
-  return findBeatPath(combined, periodMs / 2, context);
+  return trimPath(
+    await findBeatPath(combined, otherPeriodMs, context),
+    activations,
+  );
+}
+
+/** Starts and ends `path` on an onset, because the model continues a beat into silence. */
+function trimPath(path: readonly number[], activations: Activations): number[] {
+  const onsetFrames = selectOnsetFrames(path, activations);
+  const lastFrame = onsetFrames[onsetFrames.length - 1];
+  return path.filter(frame => frame >= onsetFrames[0] && frame <= lastFrame);
+}
+
+function selectOnsetFrames(
+  frames: readonly number[],
+  activations: Activations,
+): number[] {
+  return frames.filter(frame =>
+    TRANSCRIBED_KINDS.some(
+      kind => activations[kind][frame] >= MIN_ONSET_ACTIVATION,
+    ),
+  );
 }
 
 /** Averages each beat with its neighbours, which removes most of the rounding to frames. */

@@ -61,7 +61,7 @@ def _create_non_music(rng: np.random.Generator) -> Stem:
         return Part("lead", VOICE_PROGRAM, notes), speak_notes(notes, sample_count, rng)
     if rng.random() < 0.7:
         noise = rng.standard_normal(sample_count, dtype=np.float32)
-        audio = filter_audio(noise, "lowpass", rng.choice((100, 1000, 10000)), order=1)
+        audio = filter_audio(noise, "lowpass", float(rng.choice((100, 1000, 10000))), order=1)
     else:
         angle_per_sample = 2 * np.pi * rng.uniform(60, 1500) / SAMPLE_RATE_HZ
         audio = np.sin(angle_per_sample * np.arange(sample_count)).astype(np.float32)

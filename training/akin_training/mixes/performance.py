@@ -74,7 +74,8 @@ def _modulate_audio(audio: Audio, pitch_deviation: float, rng: np.random.Generat
 
     def draw_curve(interval_s: float) -> Audio:
         knots_s = np.arange(0, times_s[-1], interval_s)
-        return np.interp(times_s, knots_s, rng.standard_normal(len(knots_s))).astype(np.float32)
+        values = np.interp(times_s, knots_s, rng.standard_normal(len(knots_s)))
+        return np.asarray(values, dtype=np.float32)
 
     vibrato = draw_curve(0.7) * np.sin(2 * np.pi * rng.uniform(4.5, 6.5) * times_s)
     delays_s = pitch_deviation * (0.1 * draw_curve(0.15) + 0.03 * vibrato)

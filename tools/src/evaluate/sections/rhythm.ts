@@ -1,4 +1,3 @@
-import { scoreMatch } from '@akin/engine/src/calibration/scoreMatch';
 import { computeSum } from '@akin/engine/src/math/statistics';
 import { RHYTHM_CALIBRATION } from '@akin/engine/src/rhythm';
 import { DRUMS, type Drum } from '@akin/engine/src/rhythm/parameters';
@@ -6,6 +5,7 @@ import { TEMPO_TOLERANCE } from '@akin/engine/src/rhythm/tempoRatio';
 
 import type { Dataset } from '../../dataset/dataset';
 import { countMatchedOnsets } from '../countMatchedOnsets';
+import { listValues, scoreLabelledPairs } from '../labelledPairs';
 import { computeAuc, computeFraction, type Metric } from '../metrics';
 
 interface OnsetCounts {
@@ -87,22 +87,14 @@ function computeF1(counts: readonly OnsetCounts[]): number {
 }
 
 async function evaluateCovers(dataset: Dataset): Promise<Metric> {
-  const rows = await dataset.readRows('cover_pairs.csv', [
-    'path_a',
-    'path_b',
-    'is_match',
-  ]);
-  const matches = await dataset.getMatches(
+  const pairs = await scoreLabelledPairs(
+    dataset,
+    'cover_pairs.csv',
     'rhythm',
-    rows.map(row => dataset.getClipPair(row)),
-  );
-  const [matching, unrelated] = ['1', '0'].map(label =>
-    matches
-      .filter((_, index) => rows[index].is_match === label)
-      .map(match => (match ? scoreMatch(match, RHYTHM_CALIBRATION).value : 0)),
+    RHYTHM_CALIBRATION,
   );
   return {
-    name: 'Rhythm dimension AUC on covers',
-    value: computeAuc(matching, unrelated),
+    name: 'Rhythm dimension AUC: covers',
+    value: computeAuc(listValues(pairs, true), listValues(pairs, false)),
   };
 }
