@@ -104,14 +104,16 @@ function listChordSegments(
   firstFrameMs: number,
   trackDurationMs: number,
 ): ChordSegment[] {
-  const runsStartMs = firstFrameMs - FRAME_DURATION_MS / 2;
+  function getStartMs(frame: number): number {
+    // The first frame is half silence, so a chord from the second starts with the audio.
+    return Math.round(
+      firstFrameMs + (frame <= 1 ? 0 : frame - 0.5) * FRAME_DURATION_MS,
+    );
+  }
   return [
     { startMs: 0, chord: NO_CHORD },
     ...runs.map(({ startFrame, classIndex }) => ({
-      startMs: Math.max(
-        0,
-        Math.round(runsStartMs + startFrame * FRAME_DURATION_MS),
-      ),
+      startMs: getStartMs(startFrame),
       chord:
         classIndex === NO_TRIAD_CLASS
           ? NO_CHORD

@@ -70,14 +70,14 @@ function listCandidates(runs: readonly ChordRun[]): Candidate[] {
   return [...candidates.values()];
 }
 
-/** Returns 2 or 3 when the six chords from `start` repeat with that period, and otherwise 4. */
+/** Returns 2 or 3 when that many chords from `start` are repeated at once, and otherwise 4. */
 function getLoopLength(runs: readonly ChordRun[], start: number): number {
-  const following = runs.slice(start, start + 6);
-  const period = [2, 3].find(
-    length =>
-      following.length >= 2 * length &&
-      following.every(
-        (run, index) => run.classIndex === following[index % length].classIndex,
+  const period = [2, 3].find(length =>
+    runs
+      .slice(start, start + length)
+      .every(
+        (run, index) =>
+          run.classIndex === runs[start + length + index]?.classIndex,
       ),
   );
   return period ?? PROGRESSION_LENGTH;

@@ -1,8 +1,12 @@
 import { clamp, computeMean, findMaxIndex } from '../math/statistics';
 import type { PassageSpan } from '../result/dimensionMatch';
+import {
+  computeActivationDistance,
+  type Anchor,
+  type AnchorWindow,
+} from './activationDistance';
 import type { HarmonyFeatures } from './harmonyFeatures';
 import { ACTIVATION_SIZE, FRAME_DURATION_MS } from './parameters';
-import { refineAnchor, type Anchor } from './refineAnchor';
 import type { PathCell } from './tracePaths';
 import type { TrackSequence } from './trackSequence';
 
@@ -10,6 +14,13 @@ import type { TrackSequence } from './trackSequence';
 const MAX_DRIFT_CELLS = 2;
 /** Each end of a passage is synchronised over at most this many cells. */
 const MAX_ANCHOR_CELL_COUNT = 24;
+const ANCHOR_LAGS_FRAMES = [-3, -2, -1, 0, 1, 2, 3];
+
+interface LocatedPassage {
+  readonly span: PassageSpan;
+  /** How much the lead melodies differ within the span; see `computeActivationDistance`. */
+  readonly leadDistance: number;
+}
 
 /** Returns the best part of `path` that has a constant speed ratio, timed finely enough for an overlay. */
 export function locatePassage(
@@ -17,7 +28,7 @@ export function locatePassage(
   b: TrackSequence,
   path: readonly PathCell[],
   transposition: number,
-): PassageSpan {
+): LocatedPassage {
   const cells = findStraightSection(path);
   const cellCount = Math.min(
     MAX_ANCHOR_CELL_COUNT,
@@ -27,7 +38,7 @@ export function locatePassage(
     cells.slice(0, cellCount),
     cells.slice(-cellCount),
   ].map(part => getCentre(part, a.hopFrames));
-  const search = {
+  const window = {
     a: a.features.activations,
     b: b.features.activations,
     transposition,
@@ -35,7 +46,7 @@ export function locatePassage(
     frameCount: cellCount * a.hopFrames,
   };
   const [first, last] = [roughFirst, roughLast].map(anchor =>
-    refineAnchor(anchor, search),
+    refineAnchor(anchor, window),
   );
   const slope = getSlope(first, last);
 
@@ -51,7 +62,7 @@ export function locatePassage(
     (cells[cells.length - 1].row + 1) * a.hopFrames - 1,
     mapToA(frameCountB - 1),
   );
-  return {
+  const span = {
     aStartMs: getTimeMs(a.features, startFrameA),
     aEndMs: getTimeMs(a.features, endFrameA),
     bStartMs: getTimeMs(b.features, mapToB(startFrameA)),
@@ -60,6 +71,10 @@ export function locatePassage(
       transposition + b.features.tuningSemitones - a.features.tuningSemitones,
     speedRatio: 1 / slope,
   };
+  const leadDistances = [first, last].map(anchor =>
+    computeActivationDistance('lead', anchor, window),
+  );
+  return { span, leadDistance: computeMean(leadDistances) };
 }
 
 /** Splits `path` where it is furthest from a straight line (Douglas and Peucker, 1973) and keeps the best part. */
@@ -96,6 +111,34 @@ function getSlope(first: Anchor, last: Anchor): number {
     0.5,
     2,
   );
+}
+
+/** Moves an anchor in B to where the notes around it differ least, to a fraction of a frame. */
+function refineAnchor(
+  { frameA, frameB }: Anchor,
+  window: AnchorWindow,
+): Anchor {
+  const similarities = ANCHOR_LAGS_FRAMES.map(
+    lag =>
+      -computeActivationDistance(
+        'notes',
+        { frameA, frameB: frameB + lag },
+        window,
+      ),
+  );
+  const peakIndex = findMaxIndex(similarities);
+  if (peakIndex === 0 || peakIndex === similarities.length - 1) {
+    return { frameA, frameB };
+  }
+  const [before, peak, after] = similarities.slice(
+    peakIndex - 1,
+    peakIndex + 2,
+  );
+  const vertexOffset = (after - before) / (2 * (2 * peak - before - after));
+  return {
+    frameA,
+    frameB: frameB + ANCHOR_LAGS_FRAMES[peakIndex] + vertexOffset,
+  };
 }
 
 function getTimeMs(

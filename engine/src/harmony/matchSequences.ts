@@ -2,6 +2,7 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
+import { evaluateCurve, type Curve } from '../math/curve';
 import type {
   DimensionMatch,
   PassageCandidate,
@@ -16,6 +17,12 @@ import { computeLoopDiscount } from './loopDiscount';
 import { FRAME_DURATION_MS } from './parameters';
 import { tracePaths } from './tracePaths';
 import type { TrackSequence } from './trackSequence';
+
+/** The same chords under another melody must not pass for a copy of the track. */
+const IDENTITY_FACTOR_BY_LEAD_DISTANCE: Curve = [
+  [0.2, 1],
+  [0.5, 0.8],
+];
 
 /** Finds the best local alignments of two sequences, in the transposition that fits best. */
 export async function matchSequences(
@@ -46,21 +53,30 @@ export async function matchSequences(
   );
 
   const candidates: PassageCandidate[] = [];
+  const leadDistances: number[] = [];
   for (const path of tracePaths(rows, scoring.warpCost)) {
     await context.yieldIfNeeded();
+    const { span, leadDistance } = locatePassage(
+      a,
+      b,
+      path.cells,
+      transposition,
+    );
+    const discountedScore = path.score * computeLoopDiscount(rows, path.cells);
     candidates.push({
-      ...locatePassage(a, b, path.cells, transposition),
-      statistic: computeStatistic(
-        path.score * computeLoopDiscount(rows, path.cells),
-        backgroundScore,
-      ),
+      ...span,
+      statistic: computeStatistic(discountedScore, backgroundScore),
     });
+    leadDistances.push(leadDistance);
   }
+
   const maxWeight = Math.max(
     weightedA.totalWeight.data[0],
     weightedB.totalWeight.data[0],
   );
-  const identicalScore = (1 - scoring.threshold) * maxWeight;
+  const identity =
+    Math.sqrt(score / ((1 - scoring.threshold) * maxWeight)) *
+    evaluateCurve(IDENTITY_FACTOR_BY_LEAD_DISTANCE, Math.min(...leadDistances));
   const statistic = Math.max(
     0,
     ...candidates.map(candidate => candidate.statistic),
@@ -68,8 +84,7 @@ export async function matchSequences(
   return {
     statistic,
     // Identical material would receive the same discounts.
-    maxStatistic:
-      statistic > 0 ? statistic * Math.sqrt(identicalScore / score) : 0,
+    maxStatistic: statistic > 0 ? statistic / identity : 0,
     comparedMsA: getDurationMs(a),
     comparedMsB: getDurationMs(b),
     candidates,

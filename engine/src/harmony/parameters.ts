@@ -32,6 +32,8 @@ export const ACTIVATION_CHANNELS = [
   'notes',
 ] as const;
 export type ActivationChannel = (typeof ACTIVATION_CHANNELS)[number];
+/** The activation of a probability of 1. */
+export const MAX_ACTIVATION = 255;
 export const ACTIVATION_SIZE = ACTIVATION_CHANNELS.length * PITCH_CLASS_COUNT;
 
 /** Periods of a loop, from 4 to 24 steps of an alignment: about 2 to 15 s. */

@@ -65,7 +65,7 @@ function addScoreOutputs(graph: GraphBuilder, cellGains: Value): void {
     'maxScores',
     graph.addNode('ReduceMax', [rowMaxima], { axes: [0], keepdims: 0 }),
   );
-  const firstScores = graph.addNode('Slice', [scores, [0], [1], [1]]);
+  const firstScores = sliceFirstTransposition(graph, scores);
   graph.addOutput('scores', firstScores);
   graph.addOutput(
     'bestColumns',

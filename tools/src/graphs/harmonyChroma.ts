@@ -3,6 +3,7 @@ import {
   ACTIVATION_CHANNELS,
   ACTIVATION_SIZE,
   CHROMA_HOP_FRAMES,
+  MAX_ACTIVATION,
   PITCH_CLASS_COUNT,
   type ActivationChannel,
 } from '@akin/engine/src/harmony/parameters';
@@ -58,7 +59,7 @@ function addProjection(graph: GraphBuilder): Value {
       return (
         (channel.weight *
           (contribution - intervals.length / PITCH_CLASS_COUNT)) /
-        255
+        MAX_ACTIVATION
       );
     },
   );

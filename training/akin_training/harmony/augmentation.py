@@ -10,6 +10,7 @@ type _Decibels = NDArray[np.floating]
 
 _OCTAVES = np.linspace(0, 7, BIN_COUNT)
 _EQUALISER_OCTAVES = np.linspace(0, 7, 10)
+_MAX_LEADING_SILENCE_FRAMES = 5
 _NEPERS_PER_POWER_DECIBEL = np.float32(np.log(10) / 10)
 
 
@@ -22,7 +23,7 @@ def degrade_levels(corpus: Recording, index: int, rng: np.random.Generator) -> N
     elif rng.random() < 0.12:
         decibels = _shift_bins(decibels, 1, rng)
 
-    is_accompanied = np.all(corpus.chords[index, 5:] != NO_TRIAD_CLASS)
+    is_accompanied = np.all(corpus.chords[index, _MAX_LEADING_SILENCE_FRAMES:] != NO_TRIAD_CLASS)
     if is_accompanied and rng.random() < 0.25:
         other_song = corpus.levels[rng.integers(len(corpus.levels))] * np.float32(0.5)
         decibels = _mix_levels(decibels, _shift_bins(other_song, 9, rng), rng.uniform(-20, -8))

@@ -1,4 +1,4 @@
-"""Unpitched sources and mastering at `HALF_SAMPLE_RATE_HZ`, cheap enough for 20,000 recordings."""
+"""Unpitched sources and mastering at `HALF_SAMPLE_RATE_HZ`, cheap enough for 17,000 recordings."""
 
 from functools import cache
 
@@ -80,7 +80,8 @@ def master_recording(audio: Audio, rng: np.random.Generator) -> Samples:
     if rng.random() < 0.8:
         audio += draw_noise(rng) * draw_gain(-45, -9, rng)
     if rng.random() < 0.1:
-        audio += draw_steady_tone(rng.choice((50, 60, 100, 120)), rng) * draw_gain(-45, -15, rng)
+        mains_hz = float(rng.choice((50, 60, 100, 120)))
+        audio += draw_steady_tone(mains_hz, rng) * draw_gain(-45, -15, rng)
     if rng.random() < 0.35:
         audio = np.tanh(audio * draw_gain(-14, 4, rng))
     return prepare_samples(audio)

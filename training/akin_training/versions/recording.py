@@ -76,7 +76,7 @@ def record_version(work: Work, arrangement: Arrangement, rng: np.random.Generato
     if not has_melody:
         audio += mixing.draw_speech(rng) * draw_gain(-4, 6, rng) * (rng.random() < 0.5)
     elif rng.random() < (0.35 if is_solo else 0.15):
-        part = Part("lead", rng.choice([0, *work.style.lead_programs]), melody)
+        part = Part("lead", int(rng.choice([0, *work.style.lead_programs])), melody)
         octave_shift = rng.choice((-12, 0, 0, 0, 12, 12))
         audio += _play_part(part, shift_semitones + octave_shift, rng) * draw_gain(-5, 8, rng)
     else:

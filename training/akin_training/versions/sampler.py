@@ -1,4 +1,4 @@
-"""A sampler, which plays notes about a hundred times faster than they were first synthesised."""
+"""A sampler, which is far cheaper than synthesising every note of every recording."""
 
 from typing import NamedTuple
 

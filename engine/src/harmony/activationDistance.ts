@@ -1,13 +1,12 @@
-import { clamp, findMaxIndex } from '../math/statistics';
+import { clamp } from '../math/statistics';
 import { getPitchClass } from './notation';
 import {
   ACTIVATION_SIZE,
   getChannelOffset,
+  MAX_ACTIVATION,
   PITCH_CLASS_COUNT,
+  type ActivationChannel,
 } from './parameters';
-
-const LAGS_FRAMES = [-3, -2, -1, 0, 1, 2, 3];
-const NOTES_OFFSET = getChannelOffset('notes');
 
 /** Corresponding instants, as fractional frames of activations. */
 export interface Anchor {
@@ -15,7 +14,8 @@ export interface Anchor {
   readonly frameB: number;
 }
 
-interface AnchorSearch {
+/** How the frames around an anchor correspond. */
+export interface AnchorWindow {
   /** The activations of each track. */
   readonly a: Uint8Array;
   readonly b: Uint8Array;
@@ -26,36 +26,18 @@ interface AnchorSearch {
   readonly frameCount: number;
 }
 
-/** Moves `anchor` in B to where the notes around it differ least, to a fraction of a frame. */
-export function refineAnchor(
-  { frameA, frameB }: Anchor,
-  search: AnchorSearch,
-): Anchor {
-  const similarities = LAGS_FRAMES.map(
-    lag => -computeDistance({ frameA, frameB: frameB + lag }, search),
-  );
-  const peakIndex = findMaxIndex(similarities);
-  if (peakIndex === 0 || peakIndex === similarities.length - 1) {
-    return { frameA, frameB };
-  }
-  const [before, peak, after] = similarities.slice(
-    peakIndex - 1,
-    peakIndex + 2,
-  );
-  const vertexOffset = (after - before) / (2 * (2 * peak - before - after));
-  return { frameA, frameB: frameB + LAGS_FRAMES[peakIndex] + vertexOffset };
-}
-
-/** Returns the squared distance between the notes of A and the interpolated notes of B. */
-function computeDistance(
+/** Returns the squared distance per frame between A and the interpolated B: 2 for two different single notes. */
+export function computeActivationDistance(
+  channel: ActivationChannel,
   anchor: Anchor,
-  { a, b, transposition, slope, frameCount }: AnchorSearch,
+  { a, b, transposition, slope, frameCount }: AnchorWindow,
 ): number {
   const firstFrameA = Math.max(0, Math.ceil(anchor.frameA - frameCount / 2));
   const endFrameA = Math.min(
     firstFrameA + frameCount,
     a.length / ACTIVATION_SIZE,
   );
+  const channelOffset = getChannelOffset(channel);
   const rotation = getPitchClass(transposition);
   let distance = 0;
   for (let frameA = firstFrameA; frameA < endFrameA; frameA++) {
@@ -65,9 +47,9 @@ function computeDistance(
       b.length / ACTIVATION_SIZE - 1,
     );
     const fraction = frameB % 1;
-    const offsetA = frameA * ACTIVATION_SIZE + NOTES_OFFSET;
-    const earlierOffsetB = Math.floor(frameB) * ACTIVATION_SIZE + NOTES_OFFSET;
-    const laterOffsetB = Math.ceil(frameB) * ACTIVATION_SIZE + NOTES_OFFSET;
+    const offsetA = frameA * ACTIVATION_SIZE + channelOffset;
+    const earlierOffsetB = Math.floor(frameB) * ACTIVATION_SIZE + channelOffset;
+    const laterOffsetB = Math.ceil(frameB) * ACTIVATION_SIZE + channelOffset;
     for (let pitchClass = 0; pitchClass < PITCH_CLASS_COUNT; pitchClass++) {
       const pitchClassB = (pitchClass + rotation) % PITCH_CLASS_COUNT;
       const difference =
@@ -77,5 +59,5 @@ function computeDistance(
       distance += difference * difference;
     }
   }
-  return distance;
+  return distance / (frameCount * MAX_ACTIVATION ** 2);
 }
