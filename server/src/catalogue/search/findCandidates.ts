@@ -5,6 +5,7 @@ import { findNearestSongIds } from '../database/embeddings';
 import { findPostings } from '../database/postingLists';
 import type { CatalogueDatabase } from '../database/schema';
 import { getSongs, type StoredSong } from '../database/songs';
+import { dropChancePostings } from './dropChancePostings';
 
 export const NEAREST_SONG_COUNT = 100;
 const MAX_FINGERPRINT_HIT_COUNT = 4;
@@ -26,7 +27,7 @@ export async function findCandidates(
     findPostings(database, landmarks),
   ]);
   const hitTimesMs = new Map(
-    rankRecordings(landmarks, postings)
+    rankRecordings(landmarks, dropChancePostings(landmarks, postings))
       .slice(0, MAX_FINGERPRINT_HIT_COUNT)
       .filter(({ matchCount }) => matchCount >= MIN_FINGERPRINT_MATCH_COUNT)
       .map(({ recordingId, timeMs }) => [recordingId, timeMs]),
