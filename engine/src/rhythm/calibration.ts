@@ -13,8 +13,8 @@ export const RHYTHM_CALIBRATION: Calibration = {
     [2.2, 92],
   ],
   identityCurve: [
-    [0.52, 0],
-    [0.63, 90],
+    [0.42, 0],
+    [0.52, 90],
     [0.97, 100],
   ],
   minPassageSimilarity: 50,
