@@ -48,7 +48,10 @@ export function getTrackProfile(features: TrackFeatures): TrackProfile {
     chords: [...harmony.chords],
     progression: [...harmony.progression],
     drumPattern: rhythm.drumPattern,
-    instruments: [...sound.instruments],
+    // Two models detect drums, which are named only when both agree.
+    instruments: sound.instruments.filter(
+      instrument => instrument !== 'drums' || rhythm.drumPattern !== null,
+    ),
     production: isSolo ? null : sound.production,
   };
 }

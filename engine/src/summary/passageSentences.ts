@@ -17,7 +17,7 @@ export function describePassages(
   trackB: TrackProfile,
 ): string[] {
   if (passages.length === 0) {
-    return ['No passage is closer than unrelated songs come by chance.'];
+    return ['No passage matches more closely than chance.'];
   }
   const sameRecordingSentence = describeSameRecording(passages, trackA, trackB);
   if (sameRecordingSentence) {
