@@ -1,5 +1,5 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import { computeSum } from '../math/statistics';
+import { computeQuantile } from '../math/statistics';
 import {
   findSteadyRuns,
   SUNG_NOTE_TOLERANCE_SEMITONES,
@@ -16,7 +16,9 @@ const SECTION_SIZE_FRAMES = 188;
 const MIN_NOTE_SHARE = 0.3;
 /** 1 s. */
 const MIN_NOTE_FRAME_COUNT = 31;
-const MIN_RANGE_SEMITONES = 2.6;
+/** Monotonous speech does hold a pitch, but seldom one that is an interval away from its main pitch. */
+const MIN_OTHER_PITCH_SHARE = 0.1;
+const MIN_INTERVAL_SEMITONES = 1.5;
 /** Low enough for a rapped song with a sung hook. */
 const MIN_MELODIC_SECTION_SHARE = 0.1;
 
@@ -57,15 +59,17 @@ export async function detectMelody(
 function isMelodic(pitches: Float32Array, voicedFrameCount: number): boolean {
   return Object.values(NOTE_CRITERIA).some(
     ({ toleranceSemitones, minFrameCount }) => {
-      const notes = findSteadyRuns(pitches, toleranceSemitones).filter(
-        run => run.length >= minFrameCount,
+      const heldPitches = findSteadyRuns(pitches, toleranceSemitones)
+        .filter(run => run.length >= minFrameCount)
+        .flatMap(run => Array<number>(run.length).fill(run.pitch));
+      const mainPitch = computeQuantile(heldPitches, 0.5);
+      const otherPitches = heldPitches.filter(
+        pitch => Math.abs(pitch - mainPitch) >= MIN_INTERVAL_SEMITONES,
       );
-      const notePitches = notes.map(note => note.pitch);
       return (
-        computeSum(notes.map(note => note.length)) >=
-          Math.max(MIN_NOTE_FRAME_COUNT, MIN_NOTE_SHARE * voicedFrameCount) &&
-        Math.max(...notePitches) - Math.min(...notePitches) >=
-          MIN_RANGE_SEMITONES
+        heldPitches.length >= MIN_NOTE_FRAME_COUNT &&
+        heldPitches.length >= MIN_NOTE_SHARE * voicedFrameCount &&
+        otherPitches.length >= MIN_OTHER_PITCH_SHARE * voicedFrameCount
       );
     },
   );

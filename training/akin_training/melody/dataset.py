@@ -1,5 +1,6 @@
 """Spectrograms and frame labels of random mixes, which are computed once and cached."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import numpy as np
@@ -12,10 +13,11 @@ from akin_training.audio import (
     prepare_samples,
 )
 from akin_training.effects import change_speed
-from akin_training.graphs import Framing, run_model
-from akin_training.melody.mixes import Mix, create_mix
+from akin_training.graphs import Framing, TensorMap, run_model
+from akin_training.melody.mixes import Mix
 from akin_training.paths import CACHE_DIRECTORY
-from akin_training.songs.corpus import SONG_COUNT, load_song
+from akin_training.songs.corpus import SONG_COUNT, Stem, load_song
+from akin_training.songs.song import Song
 from akin_training.voice.curves import BLOCK_RATE_HZ
 
 # `MELODY_FRAMING` of engine/src/melody/parameters.ts.
@@ -27,6 +29,8 @@ EXAMPLE_FRAME_COUNT = _CHUNK_COUNT * FRAMING.padded_frame_count
 _DETUNING_RANGE_SEMITONES = (-2.6, 1.4)
 _MIN_LEAD_NOTE_COUNT = 4
 
+type MixFactory = Callable[[Song, list[Stem], np.random.Generator], Mix]
+
 
 @dataclass(frozen=True)
 class Example:
@@ -36,18 +40,19 @@ class Example:
     """MIDI pitch of the voice, then of the lead instrument, per frame; 0 in a rest."""
 
 
-def load_example(seed: int, index: int) -> Example:
+def load_example(create_mix: MixFactory, seed: int, index: int) -> Example:
+    """The cache is keyed by `seed` and `index`, so each `create_mix` needs its own seed."""
     path = CACHE_DIRECTORY / "melody" / f"{seed}-{index}.npz"
     if not path.exists():
         rng = np.random.default_rng([seed, index])
-        example = _create_example(_draw_mix(rng), rng)
+        example = _create_example(_draw_mix(create_mix, rng), rng)
         path.parent.mkdir(exist_ok=True)
         np.savez(path, spectrogram=example.spectrogram, pitches=example.pitches)
     with np.load(path) as arrays:
         return Example(**arrays)
 
 
-def _draw_mix(rng: np.random.Generator) -> Mix:
+def _draw_mix(create_mix: MixFactory, rng: np.random.Generator) -> Mix:
     while True:
         song, stems = load_song(int(rng.integers(SONG_COUNT)))
         if len(song.parts[-1].notes) >= _MIN_LEAD_NOTE_COUNT:
@@ -65,7 +70,7 @@ def _create_example(mix: Mix, rng: np.random.Generator) -> Example:
     chunks = []
     for first_frame in range(0, EXAMPLE_FRAME_COUNT, FRAMING.padded_frame_count):
         chunk = padded[first_frame * FRAMING.hop_size_samples :][: FRAMING.chunk_sample_count]
-        inputs = {"samples": chunk, "rmsLevel": np.array([rms_level], dtype=np.float32)}
+        inputs: TensorMap = {"samples": chunk, "rmsLevel": np.array([rms_level], dtype=np.float32)}
         chunks.append(run_model("melody_spectrogram", inputs)["spectrogram"])
 
     times_s = np.arange(EXAMPLE_FRAME_COUNT) * FRAMING.hop_size_samples / HALF_SAMPLE_RATE_HZ

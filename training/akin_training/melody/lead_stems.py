@@ -21,9 +21,29 @@ from akin_training.voice.synthesise import synthesise_voice
 SAMPLE_COUNT = SONG_DURATION_S * SAMPLE_RATE_HZ
 BLOCK_COUNT = len(range(0, SAMPLE_COUNT, BLOCK_SIZE_SAMPLES))
 
-# Pianos, mallets, organs, guitars, strings, brass, reeds, pipes and synthesiser leads.
-_LEAD_PROGRAMS = (0, 0, 0, 0, 1, 4, 5, 6, 11, 12, 17, *range(20, 28), 29, 30, 40, 41, 42, 48)
+# Zero-based General MIDI programs. The piano is the most frequent.
+_KEY_AND_STRING_PROGRAMS = (
+    0,
+    0,
+    0,
+    0,
+    1,
+    4,
+    5,
+    6,
+    11,
+    12,
+    17,
+    *range(20, 28),
+    29,
+    30,
+    40,
+    41,
+    42,
+    48,
+)
 _WIND_AND_SYNTH_PROGRAMS = (56, 57, 59, 60, *range(64, 76), 79, 80, 81, 82)
+LEAD_PROGRAMS = _KEY_AND_STRING_PROGRAMS + _WIND_AND_SYNTH_PROGRAMS
 _RELEASE_S = 0.03
 
 
@@ -37,7 +57,7 @@ class Lead:
 
 def create_sung_lead(song: Song, is_accompanied: bool, rng: np.random.Generator) -> Lead:
     notes = _split_syllables(
-        _move_to_register(song.parts[-1].notes, rng.triangular(43, 57, 76)), rng
+        move_to_register(song.parts[-1].notes, rng.triangular(43, 57, 76)), rng
     )
     is_hummed = rng.random() < (0.04 if is_accompanied else 0.4)
     if is_accompanied and rng.random() < 0.55:
@@ -54,8 +74,8 @@ def create_played_lead(song: Song, delay_beats: int, rng: np.random.Generator) -
     """With a `delay_beats` above 0 the instrument answers the singer instead of doubling."""
     part = song.parts[-1]
     if rng.random() < 0.6:
-        program = int(rng.choice(_LEAD_PROGRAMS + _WIND_AND_SYNTH_PROGRAMS))
-        notes = _move_to_register(part.notes, rng.uniform(58, 80))
+        program = int(rng.choice(LEAD_PROGRAMS))
+        notes = move_to_register(part.notes, rng.uniform(58, 80))
         part = replace(part, program=program, notes=notes)
     delay_s = delay_beats * 60 / song.bpm
     notes = [
@@ -63,21 +83,27 @@ def create_played_lead(song: Song, delay_beats: int, rng: np.random.Generator) -
         for note in part.notes
     ]
     audio = render_part(replace(part, notes=notes), rng.choice(SOUNDFONT_NAMES), SONG_DURATION_S)
-    pitches = np.zeros(BLOCK_COUNT)
-    for note in notes:
-        pitches[get_blocks(note.start_s, note.end_s + _RELEASE_S)] = note.pitch
     if rng.random() < 0.35:
         audio = add_chorus(audio, rng)
     if rng.random() < 0.55:
         audio = add_reverberation(audio, rng, wet_level_db=rng.uniform(-16, -2))
-    return _create_lead(apply_equaliser(audio, rng), pitches)
+    return _create_lead(apply_equaliser(audio, rng), label_notes(notes))
+
+
+def label_notes(notes: list[Note]) -> Curve:
+    """Return the pitch curve of an instrument that plays `notes`."""
+    pitches = np.zeros(BLOCK_COUNT)
+    for note in notes:
+        pitches[get_blocks(note.start_s, note.end_s + _RELEASE_S)] = note.pitch
+    return pitches
 
 
 def _create_lead(audio: Audio, pitches: Curve) -> Lead:
     return Lead(normalise_rms(audio) * np.float32(np.sqrt(np.mean(pitches > 0))), pitches)
 
 
-def _move_to_register(notes: list[Note], centre_pitch: float) -> list[Note]:
+def move_to_register(notes: list[Note], centre_pitch: float) -> list[Note]:
+    """Transpose by the whole octaves that bring the mean pitch nearest to `centre_pitch`."""
     octave_count = round((centre_pitch - np.mean([note.pitch for note in notes])) / 12)
     return [note._replace(pitch=note.pitch + 12 * octave_count) for note in notes]
 
