@@ -5,13 +5,14 @@ import chanceModel from './chanceModel.json';
 export const OTHER_VERSION_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [-0.4, 0],
-    [0, 6],
-    [0.55, 22],
+    [-0.8, 0],
+    [0, 7],
+    [0.5, 22],
     [1.2, 49],
-    [1.8, 72],
+    [1.8, 70],
     [2.8, 88],
-    [5, 97],
+    [5, 96],
+    [9, 99],
   ],
   identityCurve: [
     [0.84, 0],

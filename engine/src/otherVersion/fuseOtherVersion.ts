@@ -1,10 +1,11 @@
 import { computeSignificance } from '../calibration/chanceModel';
+import { getPitchClass } from '../harmony/notation';
 import { clamp } from '../math/statistics';
 import { MELODY_CALIBRATION } from '../melody';
 import type { DimensionMatch } from '../result/dimensionMatch';
 
-/** Gain in the model's statistic per unit of melody significance. */
-const MELODY_WEIGHT = 0.4;
+/** Gain in the statistic per unit of melody significance, by whether both matches agree on the transposition. */
+const MELODY_WEIGHTS = { agreeing: 0.7, disagreeing: 0.25 };
 const MAX_MELODY_SIGNIFICANCE = 3;
 
 /** Adds the evidence of the melody alignment to the model's. A missing melody adds nothing. */
@@ -20,12 +21,28 @@ export function fuseOtherVersion(
     melodyMatch.statistic,
     melodyMatch,
   );
+  const weight = hasSameTransposition(modelMatch, melodyMatch)
+    ? MELODY_WEIGHTS.agreeing
+    : MELODY_WEIGHTS.disagreeing;
   const statistic =
     modelMatch.statistic +
-    MELODY_WEIGHT * clamp(significance, 0, MAX_MELODY_SIGNIFICANCE);
+    weight * clamp(significance, 0, MAX_MELODY_SIGNIFICANCE);
   return {
     ...modelMatch,
     statistic,
     maxStatistic: (statistic * modelMatch.maxStatistic) / modelMatch.statistic,
   };
+}
+
+function hasSameTransposition(
+  { candidates: [left] }: DimensionMatch,
+  { candidates: [right] }: DimensionMatch,
+): boolean {
+  return (
+    left !== undefined &&
+    right !== undefined &&
+    getPitchClass(
+      Math.round(left.pitchShiftSemitones - right.pitchShiftSemitones),
+    ) === 0
+  );
 }
