@@ -28,7 +28,7 @@ export function PassageList({
       {passages.length === 0 && (
         <ListRow
           title="No matching passages"
-          subtitle="A passage is listed only when it is closer than unrelated songs come by chance."
+          subtitle="A passage is listed only when it matches more closely than chance."
         />
       )}
       {passages.map((passage, index) => {
