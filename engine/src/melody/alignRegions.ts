@@ -4,14 +4,15 @@ import { extendPath } from './extendPath';
 import { findBestSection, type Alignment } from './findBestSection';
 import type { CandidateRegion } from './findCandidateRegions';
 import { findTransposition } from './findTransposition';
-import { ROW_HOP_STEPS, WINDOW_SIZE_ROWS } from './parameters';
+import { ROW_HOP_STEPS } from './parameters';
 import { scoreSteps } from './scoreSteps';
 
 /** Share of the score that is lost per unit of `|ln(speedRatio)|`: related tunes tend to have similar speeds. */
 const SPEED_CHANGE_COST = 0.3;
 /** Bounds the work on two loops, in which every region extends over both tracks. */
 const MAX_PATH_CELL_COUNT = 8000;
-/** A region is skipped if its centre is this near to a path that is longer than its window. */
+/** A region near a path of 30 s is skipped. A shorter path may have the wrong speed or transposition. */
+const MIN_ESTABLISHED_PATH_ROWS = 160;
 const MAX_PATH_DISTANCE_STEPS = 4;
 
 /** Returns the best local alignment through each of `regions`, highest score first. */
@@ -65,7 +66,7 @@ function containsRegion(
   { path }: Alignment,
   { stepA, stepB }: CandidateRegion,
 ): boolean {
-  if (path.length <= WINDOW_SIZE_ROWS) {
+  if (path.length < MIN_ESTABLISHED_PATH_ROWS) {
     return false;
   }
   const cell = path[(stepA - path[0].stepA) / ROW_HOP_STEPS];
