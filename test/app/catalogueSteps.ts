@@ -69,3 +69,8 @@ export async function listSavedChecks(phone: TestCapabilities) {
   const { checks } = createServices(phone);
   return checks.getRecords(await checks.listIds());
 }
+
+/** Waits for the results of the fixed catalogue. */
+export function findResults() {
+  return screen.findByText(/^6 songs like/);
+}

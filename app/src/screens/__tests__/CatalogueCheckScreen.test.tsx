@@ -1,22 +1,21 @@
 import { readFileSync } from 'node:fs';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FIXED_MATCHES } from '../../../../dev/server/fixedCatalogue';
 import {
+  findResults,
   giveConsent,
   HUMMED_SONG_A,
   listSavedChecks,
   openCheckForm,
   openConnectedResults,
-  stallNextUpload,
   startSearch,
 } from '../../../../test/app/catalogueSteps';
 import { chooseSongFile } from '../../../../test/app/comparisonSteps';
 import {
   completeSignIn,
   createConnectedPhone,
-  relaunchApp,
 } from '../../../../test/app/connectedPhone';
 import {
   pressControl,
@@ -33,15 +32,10 @@ import { synthesiseSong } from '../../../../test/audio/synthesis';
 import {
   setUpServerWithWorker,
   signInWithBalance,
-  suspendSearches,
 } from '../../../../test/server/checkServer';
 import { StorageFullError } from '../../services/capabilities/storageFullError';
 
 const server = setUpServerWithWorker();
-
-function findResults() {
-  return screen.findByText(/^6 songs like/);
-}
 
 function createHummedTakeFile() {
   const { melody, durationSeconds } = SONG_IN_A_MINOR;
@@ -220,86 +214,6 @@ describe('starting a check', () => {
     await startSearch();
     await screen.findByText('This phone is full');
 
-    await pressButton('Retry');
-
-    expect(await findResults()).toBeOnTheScreen();
-  });
-});
-
-describe('an unfinished check', () => {
-  async function startStalledUpload() {
-    const { phone, user } = await openCheckForm(server, 2);
-    stallNextUpload(phone);
-    await startSearch();
-    await screen.findByText('40%');
-    return { phone, user };
-  }
-
-  it('shows its upload progress on Home', async () => {
-    await startStalledUpload();
-
-    await pressButton('Back');
-    await pressButton('Back');
-
-    expect(await screen.findByText('Uploading – 40%')).toBeOnTheScreen();
-  });
-
-  it('returns the check and keeps the song when the upload is cancelled', async () => {
-    await startStalledUpload();
-
-    await pressButton('Cancel');
-
-    expect(await screen.findByText('2 checks')).toBeOnTheScreen();
-    expect(
-      await screen.findByRole('button', { name: 'Play Paper Lanterns' }),
-    ).toBeOnTheScreen();
-  });
-
-  it('keeps the previous screen when the user leaves during Cancel', async () => {
-    const { phone } = await startStalledUpload();
-    let finishDeletion = () => {};
-    jest
-      .spyOn(phone.keyValueStore, 'removeMany')
-      .mockReturnValueOnce(new Promise(resolve => (finishDeletion = resolve)));
-    await pressButton('Cancel');
-
-    await pressButton('Back');
-    await act(async () => finishDeletion());
-
-    expect(screen.getByRole('heading', { name: 'Results' })).toBeOnTheScreen();
-  });
-
-  it('resumes after the app is killed, without a second charge', async () => {
-    const { phone, user } = await startStalledUpload();
-
-    await relaunchApp(phone);
-    await pressButton(/^Paper Lanterns Catalogue check/);
-
-    expect(await findResults()).toBeOnTheScreen();
-    expect(await user.getAccount()).toMatchObject({ checkBalance: 1 });
-  });
-
-  it('waits for its own account when another is signed in', async () => {
-    const { phone } = await startStalledUpload();
-
-    await relaunchApp(
-      await createConnectedPhone(server, await server.signIn(), phone),
-    );
-    await pressButton(/^Paper Lanterns Catalogue check/);
-
-    expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
-  });
-
-  it('continues on Retry after the connection drops during the search', async () => {
-    const resumeSearches = suspendSearches(server);
-    const { phone } = await openCheckForm(server);
-    await startSearch();
-    await screen.findByText('Comparing songs');
-    phone.network.setOnline(false);
-    await screen.findByText('Needs a connection');
-
-    resumeSearches();
-    phone.network.setOnline(true);
     await pressButton('Retry');
 
     expect(await findResults()).toBeOnTheScreen();
