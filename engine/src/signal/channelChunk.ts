@@ -1,4 +1,5 @@
 import type { Tensor, TensorData } from '../inference/inferenceRuntime';
+import { clamp } from '../math/statistics';
 import type { DecodedAudio } from './signal';
 
 /** Copies `source` from `startIndex` into `target`. Indices outside `source` receive `padding`. */
@@ -8,10 +9,10 @@ export function copyPadded<Samples extends TensorData>(
   target: Samples,
   padding = 0,
 ): void {
-  const leadingCount = Math.max(0, -startIndex);
+  const leadingCount = clamp(-startIndex, 0, target.length);
   const available = source.subarray(
     Math.max(0, startIndex),
-    startIndex + target.length,
+    Math.max(0, startIndex + target.length),
   );
   target.fill(padding, 0, leadingCount);
   target.set(available, leadingCount);
