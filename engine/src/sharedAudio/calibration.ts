@@ -8,8 +8,8 @@ import chanceModel from './chanceModel.json';
 export const SHARED_AUDIO_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [2, 0],
-    [3.1, 20],
+    [2.2, 0],
+    [3.25, 20],
     [3.5, 80],
     [8, 90],
     [16, 97],
