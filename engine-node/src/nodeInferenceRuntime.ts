@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import {
   createInferenceRuntime,
-  SESSION_OPTIONS,
+  getSessionOptions,
   type InferenceRuntime,
   type ModelRunner,
   type TensorData,
@@ -21,7 +21,7 @@ export function createNodeInferenceRuntime(): InferenceRuntime {
 async function loadModel(modelName: string): Promise<ModelRunner> {
   const session = await InferenceSession.create(
     path.join(MODEL_DIRECTORY, `${modelName}.onnx`),
-    SESSION_OPTIONS,
+    getSessionOptions(modelName),
   );
   return async inputs => {
     const outputs = await session.run(

@@ -1,6 +1,6 @@
 import {
   createInferenceRuntime,
-  SESSION_OPTIONS,
+  getSessionOptions,
   type Tensor as EngineTensor,
   type ModelRunner,
   type TensorMap,
@@ -15,7 +15,10 @@ async function createSession(modelName: string): Promise<InferenceSession> {
   // The binding ignores the options of a model that is loaded from bytes.
   const modelPath = await copyAsset(getModelAsset(modelName));
   try {
-    return await InferenceSession.create(modelPath, SESSION_OPTIONS);
+    return await InferenceSession.create(
+      modelPath,
+      getSessionOptions(modelName),
+    );
   } finally {
     await deleteIfExists(modelPath);
   }

@@ -1,6 +1,6 @@
 import {
   createInferenceRuntime,
-  SESSION_OPTIONS,
+  getSessionOptions,
   type InferenceRuntime,
   type TensorMap,
 } from '@akin/engine';
@@ -21,7 +21,7 @@ export function createBrowserInferenceRuntime(): InferenceRuntime {
   return createInferenceRuntime(async modelName => {
     const session = await InferenceSession.create(
       MODEL_URLS[`./${modelName}.onnx`],
-      { ...SESSION_OPTIONS },
+      getSessionOptions(modelName),
     );
     return async inputs => {
       // Unlike on a phone, a run blocks this thread, so input and rendering get a turn first.

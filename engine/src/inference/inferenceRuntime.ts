@@ -16,12 +16,28 @@ export interface InferenceRuntime {
   runModel(modelName: string, inputs: TensorMap): Promise<TensorMap>;
 }
 
-/** ONNX Runtime session options for every platform. */
-export const SESSION_OPTIONS = {
-  intraOpNumThreads: 1,
-  // With an arena, every session would keep its peak memory until the process exits.
-  enableCpuMemArena: false,
-};
+/** These run a few times on large inputs, and an arena would keep their peak memory until the process exits. */
+const MODELS_WITHOUT_ARENA = [
+  'shared_audio_single_search',
+  'shared_audio_combined_search',
+  'other_version_embedder',
+];
+
+interface SessionOptions {
+  readonly intraOpNumThreads: number;
+  readonly enableCpuMemArena: boolean;
+  readonly enableMemPattern: boolean;
+}
+
+/** Returns the ONNX Runtime session options of a model, for every platform. */
+export function getSessionOptions(modelName: string): SessionOptions {
+  return {
+    intraOpNumThreads: 1,
+    enableCpuMemArena: !MODELS_WITHOUT_ARENA.includes(modelName),
+    // A memory pattern enlarges each arena and saves no time.
+    enableMemPattern: false,
+  };
+}
 
 export type ModelRunner = (inputs: TensorMap) => Promise<TensorMap>;
 

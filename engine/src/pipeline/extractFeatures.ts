@@ -18,11 +18,11 @@ export type ExtractionStep = 'signal' | keyof FeatureGroups;
 const PROGRESS_RANGES: Readonly<
   Record<ExtractionStep, readonly [number, number]>
 > = {
-  signal: [0, 0.05],
-  harmony: [0.05, 0.2],
+  signal: [0, 0.09],
+  harmony: [0.09, 0.2],
   melody: [0.2, 0.65],
-  rhythm: [0.65, 0.82],
-  sound: [0.82, 0.9],
+  rhythm: [0.65, 0.79],
+  sound: [0.79, 0.9],
   sharedAudio: [0.9, 1],
 };
 
