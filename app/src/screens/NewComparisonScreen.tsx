@@ -45,7 +45,7 @@ export function NewComparisonScreen({
             label="Compare"
             disabled={!isReady}
             isBusy={start.isRunning}
-            onPress={start.run}
+            onPress={start.runAction}
           />
         </>
       }

@@ -5,7 +5,7 @@ import { classifyError } from '../services/errors';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Does nothing while an earlier call is running, so a double tap acts once. */
-  readonly run: (...actionArguments: Arguments) => void;
+  readonly runAction: (...actionArguments: Arguments) => void;
   readonly isRunning: boolean;
   /** Why the latest call failed. */
   readonly errorCode: ErrorCode | null;
@@ -20,7 +20,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
-  function run(...actionArguments: Arguments): void {
+  function runAction(...actionArguments: Arguments): void {
     if (isRunningRef.current) {
       return;
     }
@@ -35,5 +35,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
       });
   }
 
-  return { run, isRunning, errorCode };
+  return { runAction, isRunning, errorCode };
 }

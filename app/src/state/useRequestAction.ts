@@ -8,7 +8,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 export interface RequestAction {
   /** Does nothing while an earlier call is running, so a double tap acts once. */
-  readonly run: () => void;
+  readonly runAction: () => void;
   readonly isRunning: boolean;
   /** Why the latest finished call failed. It stays during a retry. */
   readonly errorCode: RequestErrorCode | null;
@@ -17,11 +17,11 @@ export interface RequestAction {
 /** Tracks an operation that a control starts and that needs the server. */
 export function useRequestAction(action: () => Promise<void>): RequestAction {
   const [errorCode, setErrorCode] = useState<RequestErrorCode | null>(null);
-  const { run, isRunning } = useAsyncAction(() =>
+  const { runAction, isRunning } = useAsyncAction(() =>
     action().then(
       () => setErrorCode(null),
       error => setErrorCode(classifyRequestError(error)),
     ),
   );
-  return { run, isRunning, errorCode };
+  return { runAction, isRunning, errorCode };
 }

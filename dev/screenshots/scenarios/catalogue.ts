@@ -44,12 +44,12 @@ const nameSongsScenario = createServerScenario('name-songs', async context => {
   await pressButton('Name songs');
   await captureState('consent');
 
-  const answer = createDeferred<null>();
-  catalogue.identifySong = () => answer.promise;
+  const response = createDeferred<null>();
+  catalogue.identifySong = () => response.promise;
   await pressButton('Send the fingerprints');
   await captureState('working');
 
-  answer.resolve(null);
+  response.resolve(null);
   await waitForText('Neither song named');
   await captureState('not-identified');
 

@@ -5,7 +5,7 @@ import {
   getChannelOffset,
   PITCH_CLASS_COUNT,
 } from './parameters';
-import type { Transcription } from './transcribe';
+import type { Transcription } from './transcribeHarmony';
 
 /** How well each semitone above the tonic fits a key (Krumhansl and Kessler, 1982). */
 const MAJOR_PROFILE = [

@@ -19,7 +19,7 @@ import {
   type Triad,
 } from './notation';
 import { FRAME_DURATION_MS } from './parameters';
-import { transcribe } from './transcribe';
+import { transcribeHarmony } from './transcribeHarmony';
 import { computeTunedSpectrum } from './tunedSpectrum';
 
 /** A track is accompanied when it has chords for this share of its time, within these bounds. */
@@ -46,7 +46,7 @@ export async function extractHarmony(
     signal,
     scopeProgress(context, 0, 0.4),
   );
-  const transcription = await transcribe(
+  const transcription = await transcribeHarmony(
     levels,
     scopeProgress(context, 0.4, 1),
   );

@@ -69,11 +69,15 @@ function findMode(
   for (let frame = startFrame; frame < endFrame; frame++) {
     const pitch = pitches[frame];
     let density = 0;
-    for (let other = startFrame; other < endFrame; other++) {
-      const distance = pitches[other] - pitch;
+    for (
+      let neighbourFrame = startFrame;
+      neighbourFrame < endFrame;
+      neighbourFrame++
+    ) {
+      const distance = pitches[neighbourFrame] - pitch;
       const kernel = squaredTolerance - distance * distance;
       if (kernel > 0) {
-        density += kernel * weights[other];
+        density += kernel * weights[neighbourFrame];
       }
     }
     if (density > maxDensity) {

@@ -26,7 +26,11 @@ export function AccountOverview({
     <>
       <Notice {...notice} />
       {retry && (
-        <Button label="Retry" isBusy={retry.isRunning} onPress={retry.run} />
+        <Button
+          label="Retry"
+          isBusy={retry.isRunning}
+          onPress={retry.runAction}
+        />
       )}
     </>
   );

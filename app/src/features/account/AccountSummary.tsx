@@ -73,7 +73,7 @@ function AccountFacts({
         <View style={styles.session}>
           <Text style={styles.email}>{account.email}</Text>
           <View style={styles.inlineLink}>
-            <TextLink label="Sign out" onPress={signOut.run} />
+            <TextLink label="Sign out" onPress={signOut.runAction} />
           </View>
         </View>
       </FactRow>

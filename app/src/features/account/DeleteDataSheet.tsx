@@ -68,7 +68,7 @@ export function DeleteDataSheet({
       }
       isBusy={deletion.isRunning}
       onCancel={onClose}
-      onConfirm={deletion.run}
+      onConfirm={deletion.runAction}
     >
       <FactRow label="This phone" value={describePhoneData(comparisonCount)} />
       <FactRow label="Account" value={describeAccountData(session)} />

@@ -20,7 +20,7 @@ export function DeletionPending({
       headerTitle="Account"
       message="This phone is cleared, but your account remains. Akin will delete it as soon as it can connect."
       isRetrying={retry.isRunning}
-      onRetry={retry.run}
+      onRetry={retry.runAction}
     >
       {children}
     </NeedsConnection>

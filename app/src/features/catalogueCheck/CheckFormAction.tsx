@@ -91,7 +91,7 @@ export function CheckFormAction({
         label={startErrorCode ? 'Retry' : 'Search for 1 check'}
         disabled={nextStep !== undefined || catalogue.isLoading}
         isBusy={start.isRunning}
-        onPress={start.run}
+        onPress={start.runAction}
       />
     </>
   );

@@ -53,7 +53,7 @@ export function CheckProgress({ check, track }: CheckWithTrack): ReactElement {
             label="Cancel"
             ignoresEarlyPress
             disabled={uploadFraction === 1}
-            onPress={cancellation.run}
+            onPress={cancellation.runAction}
           />
         ) : (
           <Button

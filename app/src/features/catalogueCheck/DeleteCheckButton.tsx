@@ -39,7 +39,7 @@ export function DeleteCheckButton({
         confirmLabel="Delete"
         isBusy={deletion.isRunning}
         onCancel={() => setIsConfirming(false)}
-        onConfirm={deletion.run}
+        onConfirm={deletion.runAction}
       />
     </>
   );

@@ -43,7 +43,7 @@ export function UnsuccessfulCheck({
           ? `Your balance is ${formatCount(account.checkBalance, 'check')}.`
           : undefined
       }
-      footer={<Button label="Try again" onPress={restart.run} />}
+      footer={<Button label="Try again" onPress={restart.runAction} />}
     >
       {check?.refundReason ? (
         <MessageState

@@ -132,7 +132,7 @@ function ResultDetails({
         size="small"
         label={comparison.isRunning ? 'Downloading…' : 'Compare closely'}
         isBusy={comparison.isRunning}
-        onPress={comparison.run}
+        onPress={comparison.runAction}
       />
       {comparison.errorCode && (
         <Notice {...describeRequestError(comparison.errorCode, title)} />

@@ -35,7 +35,7 @@ export function DeleteComparisonSheet({
       confirmLabel="Delete"
       isBusy={deletion.isRunning}
       onCancel={onClose}
-      onConfirm={deletion.run}
+      onConfirm={deletion.runAction}
     />
   );
 }

@@ -64,7 +64,7 @@ export function EmptyHistory(): ReactElement {
             }
             isUnderlined
             disabled={example.isRunning}
-            onPress={example.run}
+            onPress={example.runAction}
           />
         </View>
       </FadeIn>

@@ -17,14 +17,14 @@ export function ExternalLinkRow({
   subtitle,
   onOpen,
 }: ExternalLinkRowProps): ReactElement {
-  const { run, errorCode } = useAsyncAction(onOpen);
+  const { runAction, errorCode } = useAsyncAction(onOpen);
   return (
     <ListRow
       title={title}
       titleVariant="body"
       subtitle={errorCode ? 'This phone could not open the page.' : subtitle}
       trailing={<Icon icon={faArrowUpRightFromSquare} size={12} />}
-      onPress={run}
+      onPress={runAction}
     />
   );
 }

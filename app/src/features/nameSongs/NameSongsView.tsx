@@ -87,7 +87,7 @@ export function NameSongsView({
           'Naming a song needs the internet.\nComparing and listening still work.'
         }
         isRetrying={naming.isRunning}
-        onRetry={naming.run}
+        onRetry={naming.runAction}
       />
     );
   }
@@ -110,7 +110,7 @@ export function NameSongsView({
             <Button
               label="Send the fingerprints"
               isBusy={naming.isRunning}
-              onPress={naming.run}
+              onPress={naming.runAction}
             />
           </>
         )

@@ -96,7 +96,7 @@ function MatchedName({
             size="small"
             label="Use this title"
             accessibilityLabel={`Use this title for ${track.title}`}
-            onPress={renaming.run}
+            onPress={renaming.runAction}
           />
         )}
         {renaming.errorCode && (

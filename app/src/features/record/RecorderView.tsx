@@ -83,7 +83,7 @@ export function RecorderView({
           label="Keep"
           disabled={!take || !isLongEnough}
           isBusy={saving.isRunning || isKept}
-          onPress={saving.run}
+          onPress={saving.runAction}
         />
       }
     >

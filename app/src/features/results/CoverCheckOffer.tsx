@@ -23,7 +23,7 @@ export function CoverCheckOffer({
   hasFailed,
 }: CoverCheckOfferProps): ReactElement {
   const { comparisonService } = useServices();
-  const { run, isRunning, errorCode } = useAsyncAction(() =>
+  const { runAction, isRunning, errorCode } = useAsyncAction(() =>
     comparisonService.addCoverCheck(comparison),
   );
   const isFailureShown = (hasFailed || errorCode !== null) && !isRunning;
@@ -42,7 +42,7 @@ export function CoverCheckOffer({
             accessibilityLabel="Run the other-version check"
             isUnderlined={!isRunning}
             disabled={isRunning}
-            onPress={run}
+            onPress={runAction}
           />
         </View>
       </FactRow>

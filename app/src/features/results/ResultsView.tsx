@@ -62,7 +62,7 @@ export function ResultsView({
               <IconButton
                 icon={faArrowUpFromBracket}
                 accessibilityLabel="Share"
-                onPress={sharing.run}
+                onPress={sharing.runAction}
               />
               <IconButton
                 icon={faTrashCan}

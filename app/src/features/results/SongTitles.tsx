@@ -68,7 +68,7 @@ export function SongTitles({
               label="Save"
               disabled={isBlank.A || isBlank.B}
               isBusy={saving.isRunning}
-              onPress={saving.run}
+              onPress={saving.runAction}
             />
           </ButtonRow>
         }

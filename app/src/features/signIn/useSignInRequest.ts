@@ -44,7 +44,7 @@ function describeSignInError(error: unknown): string {
 /** Tracks one request of the sign-in form and puts its failure into words. */
 export function useSignInRequest(request: () => Promise<void>): SignInRequest {
   const [failure, setFailure] = useState<SignInFailure | null>(null);
-  const { run, isRunning } = useAsyncAction(async () => {
+  const { runAction, isRunning } = useAsyncAction(async () => {
     try {
       await request();
       setFailure(null);
@@ -59,7 +59,7 @@ export function useSignInRequest(request: () => Promise<void>): SignInRequest {
     }
   });
   return {
-    sendRequest: run,
+    sendRequest: runAction,
     isRunning,
     failure,
     clearFailure: () => setFailure(null),

@@ -38,7 +38,7 @@ export function SourceButtons({
           icon={faFileAudio}
           label="Choose file"
           accessibilityLabel={`Choose file for ${slotLabel}`}
-          onPress={fileChoice.run}
+          onPress={fileChoice.runAction}
         />
         <Button
           variant="secondary"

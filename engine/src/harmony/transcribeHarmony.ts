@@ -23,7 +23,7 @@ export interface Transcription {
 }
 
 /** Runs the trained transcriber over `[frame, TUNED_BIN_COUNT]` levels, in chunks of equal length. */
-export async function transcribe(
+export async function transcribeHarmony(
   levels: Uint8Array,
   context: AnalysisContext,
 ): Promise<Transcription> {
