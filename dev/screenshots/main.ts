@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+
+import pLimit from 'p-limit';
 
 import { launchChromium } from '../preview/launchChromium';
 import { serveBuiltPage } from '../preview/serveBuiltPage';
 import { runScenario } from './runScenario';
+import type { Scenario } from './scenario';
 import { accountScenarios } from './scenarios/account';
 import { analysingScenarios } from './scenarios/analysing';
 import { catalogueScenarios } from './scenarios/catalogue';
@@ -19,6 +23,21 @@ const SCENARIOS = [
   ...catalogueScenarios,
 ];
 
+/** A failure is reported and leaves the other scenarios running. */
+async function captureScenario(
+  scenario: Scenario,
+  pageUrl: string,
+): Promise<void> {
+  const browser = await launchChromium();
+  try {
+    await runScenario(scenario, browser, pageUrl);
+  } catch (error) {
+    console.error(`Scenario ${scenario.name} failed:`, error);
+    process.exitCode = 1;
+  }
+  await browser.close();
+}
+
 /** Runs the scenarios whose name starts with one of `prefixes`, or all of them. */
 async function captureScreenshots(prefixes: readonly string[]): Promise<void> {
   const scenarios = SCENARIOS.filter(
@@ -32,16 +51,12 @@ async function captureScreenshots(prefixes: readonly string[]): Promise<void> {
   }
 
   const server = await serveBuiltPage(path.join(__dirname, 'page/index.html'));
-  const browser = await launchChromium();
-  for (const scenario of scenarios) {
-    try {
-      await runScenario(scenario, browser, server.url);
-    } catch (error) {
-      console.error(`Scenario ${scenario.name} failed:`, error);
-      process.exitCode = 1;
-    }
-  }
-  await browser.close();
+  const limitConcurrency = pLimit(availableParallelism());
+  await Promise.all(
+    scenarios.map(scenario =>
+      limitConcurrency(captureScenario, scenario, server.url),
+    ),
+  );
   await server.close();
 }
 
