@@ -11,7 +11,7 @@ const SHARED_RECORDING_VALUE = 80;
 
 const OTHER_VERSION_SENTENCES = {
   Low: 'They do not sound like versions of one song.',
-  Moderate: 'The other-version check finds only a faint resemblance.',
+  Moderate: 'There is only a faint sign that they are versions of one song.',
   High: 'They may be versions of the same song.',
   'Very high': 'They sound like versions of the same song.',
 } as const;

@@ -57,7 +57,7 @@ export function describeSound(
     differences.length === 0
       ? ', in a similar mix'
       : `; B’s mix is ${formatList(differences)}`;
-  return [`Both have ${formatList(sharedInstruments)}${mixClause}.`];
+  return [`Both feature ${formatList(sharedInstruments)}${mixClause}.`];
 }
 
 function listProductionDifferences(

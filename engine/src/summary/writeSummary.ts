@@ -18,8 +18,8 @@ export function writeSummary(
   return [
     ...describeKeyAndTempo(trackA, trackB),
     ...describePassages(passages, trackA, trackB),
-    ...describeOtherVersion(dimensions),
     ...describeSound(trackA, trackB),
+    ...describeOtherVersion(dimensions),
     ...describeScoreBasis(result),
   ].join(' ');
 }

@@ -75,7 +75,7 @@ it('names shared instruments and production differences', () => {
     production: { ...BALANCED_PRODUCTION, brightness: 'bright' },
   };
   expect(getSummary({ trackA, trackB })).toContain(
-    'Both have voice and drums; B’s mix is brighter.',
+    'Both feature voice and drums; B’s mix is brighter.',
   );
 });
 
