@@ -44,7 +44,9 @@ function mergeOverlappingSpans(spans: readonly SelectedSpan[]): SelectedSpan[] {
   const merged: SelectedSpan[] = [];
   const pending = [...spans].sort(compareBySimilarity);
   for (let span = pending.shift(); span; span = pending.shift()) {
-    const overlapIndex = findOverlapIndex(merged, span);
+    const overlapIndex = merged.findIndex(mergedSpan =>
+      hasOverlapInBothTracks(mergedSpan, span),
+    );
     if (overlapIndex === -1) {
       merged.push(span);
     } else {
@@ -55,16 +57,15 @@ function mergeOverlappingSpans(spans: readonly SelectedSpan[]): SelectedSpan[] {
   return merged.sort(compareBySimilarity);
 }
 
-function findOverlapIndex(
-  spans: readonly PassageSpan[],
-  target: PassageSpan,
-): number {
-  return spans.findIndex(
-    span =>
-      span.aStartMs < target.aEndMs &&
-      target.aStartMs < span.aEndMs &&
-      span.bStartMs < target.bEndMs &&
-      target.bStartMs < span.bEndMs,
+export function hasOverlapInBothTracks(
+  left: PassageSpan,
+  right: PassageSpan,
+): boolean {
+  return (
+    left.aStartMs < right.aEndMs &&
+    right.aStartMs < left.aEndMs &&
+    left.bStartMs < right.bEndMs &&
+    right.bStartMs < left.bEndMs
   );
 }
 

@@ -30,6 +30,11 @@ export function describeKeyAndTempo(
     ];
   }
 
+  if (!isMatch && trackA.key && trackB.key && trackA.key !== trackB.key) {
+    return [
+      `A is in ${trackA.key} at ${bpmA} BPM and B in ${trackB.key} at ${bpmB}.`,
+    ];
+  }
   const tempoSentence = `A is at ${bpmA} BPM and B at ${bpmB}${isMatch ? ', the same pulse in half and double time' : ''}.`;
   return keyClause ? [`${keyClause}.`, tempoSentence] : [tempoSentence];
 }

@@ -1,3 +1,4 @@
+import { hasOverlapInBothTracks } from '../result/passages';
 import type { Passage, PassageKind, TrackProfile } from '../result/schemas';
 import {
   formatList,
@@ -23,19 +24,31 @@ export function describePassages(
   if (sameRecordingSentence) {
     return [sameRecordingSentence];
   }
-  return listSummaryPassages(passages).map(describePassage);
+  return listSummaryPassages(passages).map(passage =>
+    describePassage(passage, passages),
+  );
 }
 
-/** Returns the closest passage of each kind, in the order in which the summary describes them. */
+/** Returns the passages whose time ranges the summary gives, in order. */
 export function listSummaryPassages(passages: readonly Passage[]): Passage[] {
-  const kinds: readonly PassageKind[] = [
-    'shared_audio',
-    'melody',
-    'harmony',
-    'rhythm',
-  ];
+  const kinds: readonly PassageKind[] = hasChordsUnderMelody(passages)
+    ? ['shared_audio', 'melody', 'rhythm']
+    : ['shared_audio', 'melody', 'harmony', 'rhythm'];
   return kinds.flatMap(
     kind => passages.find(passage => passage.kind === kind) ?? [],
+  );
+}
+
+/** True when the closest chords accompany the closest melody, so that one sentence covers both. */
+function hasChordsUnderMelody(passages: readonly Passage[]): boolean {
+  const melody = passages.find(({ kind }) => kind === 'melody');
+  const harmony = passages.find(({ kind }) => kind === 'harmony');
+  if (!melody || !harmony) {
+    return false;
+  }
+  return (
+    (melody.transposeSemitones - harmony.transposeSemitones) % 12 === 0 &&
+    hasOverlapInBothTracks(melody, harmony)
   );
 }
 
@@ -58,10 +71,13 @@ function describeSameRecording(
   if (coversA && coversB) {
     return `They are the same recording throughout (${range})${describeAudioChanges(passage)}.`;
   }
-  return coversA || coversB ? describePassage(passage) : null;
+  return coversA || coversB ? describePassage(passage, passages) : null;
 }
 
-function describePassage(passage: Passage): string {
+function describePassage(
+  passage: Passage,
+  passages: readonly Passage[],
+): string {
   const range = formatTimeRange(passage.aStartMs, passage.aEndMs);
   const positionInB = `B at ${formatTime(passage.bStartMs)}`;
   const transposition =
@@ -72,7 +88,7 @@ function describePassage(passage: Passage): string {
     case 'shared_audio':
       return `The recording in ${range} is also heard in ${positionInB}${describeAudioChanges(passage)}.`;
     case 'melody':
-      return `The melody in ${range} matches ${positionInB}${transposition}.`;
+      return `The melody in ${range} matches ${positionInB}${transposition}${hasChordsUnderMelody(passages) ? ', over matching chords' : ''}.`;
     case 'harmony':
       return `The chords in ${range} match ${positionInB}${transposition}.`;
     case 'rhythm':

@@ -18,6 +18,11 @@ it.each([
     'A is in A minor and B in B minor; both are at about 119 BPM.',
   ],
   [
+    'two keys and two tempi',
+    { key: 'B minor', bpm: 92 },
+    'A is in A minor at 120 BPM and B in B minor at 92.',
+  ],
+  [
     'two tempi',
     { bpm: 92 },
     'Both are in A minor. A is at 120 BPM and B at 92.',
@@ -41,6 +46,13 @@ it('gives the times and transposition of the closest melody', () => {
     getSummary({ passages: [createPassage({ transposeSemitones: 2 })] }),
   ).toContain(
     'The melody in 0:42–0:55 matches B at 1:12, transposed up 2 semitones.',
+  );
+});
+
+it('describes a melody and the chords under it in one sentence', () => {
+  const passages = [createPassage(), createPassage({ kind: 'harmony' })];
+  expect(getSummary({ passages })).toMatch(
+    /matches B at 1:12, over matching chords\.$/,
   );
 });
 

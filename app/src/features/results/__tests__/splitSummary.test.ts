@@ -17,8 +17,12 @@ it('keeps the whole text', () => {
 });
 
 it('links two equal time ranges to the passages of their own sentences', () => {
+  const chordsInAnotherKey = {
+    ...HARMONY_PASSAGE,
+    transposeSemitones: MELODY_PASSAGE.transposeSemitones + 5,
+  };
   const parts = splitSummary(
-    createResult({ passages: [HARMONY_PASSAGE, MELODY_PASSAGE] }),
+    createResult({ passages: [chordsInAnotherKey, MELODY_PASSAGE] }),
   );
 
   const getLinkAfter = (words: string) =>
