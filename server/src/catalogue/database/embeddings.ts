@@ -6,7 +6,7 @@ import type { CatalogueDatabase } from './schema';
 
 const NEIGHBOUR_COUNT = 200;
 /** `hnsw.ef_search`. An index scan returns no more rows than this. */
-export const HNSW_SEARCH_WIDTH = 600;
+export const HNSW_SEARCH_WIDTH = 500;
 /** A song is scored by this many of the query's embeddings, so that one matching section suffices. */
 const SCORED_EMBEDDING_COUNT = 3;
 
