@@ -21,6 +21,14 @@ const MIN_OTHER_PITCH_SHARE = 0.1;
 const MIN_INTERVAL_SEMITONES = 1.5;
 /** Low enough for a rapped song with a sung hook. */
 const MIN_MELODIC_SECTION_SHARE = 0.1;
+/** A glide is a pitch change of this size over two frames. */
+const MIN_GLIDE_SEMITONES = 0.03;
+const MAX_GLIDE_SEMITONES = 1;
+const MIN_GLIDE_COUNT = 150;
+/** Spoken syllables fall in pitch more often than most sung notes do. */
+const MIN_SPEECH_FALLING_SHARE = 0.6;
+/** A track with the intonation of speech needs this multiple of both minimum shares. */
+const SPEECH_SHARE_FACTOR = 1.6;
 
 /** True if enough of `pitches` (0 when unvoiced) consists of held notes of different pitches. */
 export async function detectMelody(
@@ -41,13 +49,14 @@ export async function detectMelody(
     Math.floor(voicedFrames.length / SECTION_SIZE_FRAMES),
   );
   const sectionSize = Math.floor(voicedFrames.length / sectionCount);
+  const shareFactor = hasSpeechIntonation(pitches) ? SPEECH_SHARE_FACTOR : 1;
   let melodicSectionCount = 0;
   for (let index = 0; index < sectionCount; index++) {
     const section = pitches.subarray(
       voicedFrames[index * sectionSize],
       voicedFrames[(index + 1) * sectionSize - 1] + 1,
     );
-    melodicSectionCount += isMelodic(section, sectionSize) ? 1 : 0;
+    melodicSectionCount += isMelodic(section, sectionSize, shareFactor) ? 1 : 0;
     if (melodicSectionCount >= MIN_MELODIC_SECTION_SHARE * sectionCount) {
       return true;
     }
@@ -56,7 +65,32 @@ export async function detectMelody(
   return false;
 }
 
-function isMelodic(pitches: Float32Array, voicedFrameCount: number): boolean {
+function hasSpeechIntonation(pitches: Float32Array): boolean {
+  let glideCount = 0;
+  let fallingCount = 0;
+  for (let frame = 2; frame < pitches.length; frame++) {
+    const change = pitches[frame] - pitches[frame - 2];
+    const size = Math.abs(change);
+    if (
+      pitches[frame - 1] > 0 &&
+      size > MIN_GLIDE_SEMITONES &&
+      size < MAX_GLIDE_SEMITONES
+    ) {
+      glideCount++;
+      fallingCount += change < 0 ? 1 : 0;
+    }
+  }
+  return (
+    glideCount >= MIN_GLIDE_COUNT &&
+    fallingCount >= MIN_SPEECH_FALLING_SHARE * glideCount
+  );
+}
+
+function isMelodic(
+  pitches: Float32Array,
+  voicedFrameCount: number,
+  shareFactor: number,
+): boolean {
   return Object.values(NOTE_CRITERIA).some(
     ({ toleranceSemitones, minFrameCount }) => {
       const heldPitches = findSteadyRuns(pitches, toleranceSemitones)
@@ -68,8 +102,9 @@ function isMelodic(pitches: Float32Array, voicedFrameCount: number): boolean {
       );
       return (
         heldPitches.length >= MIN_NOTE_FRAME_COUNT &&
-        heldPitches.length >= MIN_NOTE_SHARE * voicedFrameCount &&
-        otherPitches.length >= MIN_OTHER_PITCH_SHARE * voicedFrameCount
+        heldPitches.length >= shareFactor * MIN_NOTE_SHARE * voicedFrameCount &&
+        otherPitches.length >=
+          shareFactor * MIN_OTHER_PITCH_SHARE * voicedFrameCount
       );
     },
   );

@@ -39,6 +39,10 @@ it.each([
 
 it.each([
   ['the gliding syllables of speech', SPEECH],
+  [
+    'speech whose syllables hold and then fall',
+    createPitches(17, frame => (frame < 7 ? -0.05 * frame : 1.5 - 0.4 * frame)),
+  ],
   ['one repeated pitch', SINGING.map(pitch => (pitch > 0 ? 60 : 0))],
   ['unvoiced frames', SINGING.map(() => 0)],
 ])('rejects %s', async (_, pitches) => {
