@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from '../theme';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
@@ -31,6 +31,16 @@ export function SectionHeader({
   );
 }
 
+/** Has the height of a `SectionHeader`, for a section that may turn out not to exist. */
+export function PlaceholderSectionHeader(): ReactElement {
+  const { divider } = useColors();
+  return (
+    <View style={styles.header}>
+      <View style={[styles.placeholderTitle, { backgroundColor: divider }]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -42,4 +52,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE - SPACING.sm,
     marginTop: SPACING.md,
   },
+  placeholderTitle: { width: 56, height: 10 },
 });

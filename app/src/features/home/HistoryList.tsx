@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '../../components/SectionHeader';
+import {
+  PlaceholderSectionHeader,
+  SectionHeader,
+} from '../../components/SectionHeader';
 import { sortIdsNewestFirst } from '../../repositories/recordStore';
 import { useCheckIds } from '../../state/catalogue';
 import { useComparisonIds } from '../../state/comparisons';
@@ -24,7 +27,7 @@ export function HistoryList(): ReactElement {
         aria-label="Loading comparisons"
         style={styles.content}
       >
-        <SectionHeader title="Recent" />
+        <PlaceholderSectionHeader />
         <PlaceholderRow />
         <PlaceholderRow />
         <PlaceholderRow />

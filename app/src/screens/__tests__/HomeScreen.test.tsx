@@ -38,13 +38,22 @@ async function createPhoneWith(...fieldLists: Partial<Comparison>[]) {
   return phone;
 }
 
-it('shows a loading state until storage answers', async () => {
+function createPhoneWithPendingStorage() {
   const phone = createTestCapabilities();
   phone.keyValueStore.getAllKeys = () => new Promise(() => {});
+  return phone;
+}
 
-  await renderApp(phone);
+it('shows a loading state until storage answers', async () => {
+  await renderApp(createPhoneWithPendingStorage());
 
   expect(screen.getByLabelText('Loading comparisons')).toBeOnTheScreen();
+});
+
+it('shows no Recent heading until storage answers', async () => {
+  await renderApp(createPhoneWithPendingStorage());
+
+  expect(screen.queryByText('Recent')).not.toBeOnTheScreen();
 });
 
 it('lists stored comparisons newest first, with titles, score and date', async () => {
