@@ -13,14 +13,14 @@ export const checkRequestSchema = z.object({
     .describe("The phone's id of the song. A retry repeats it."),
 });
 
+const similaritySchema = z.int().min(0).max(100);
+
 const catalogueResultSchema = z.object({
   title: z.string(),
   artist: z.string(),
-  similarity: z
-    .int()
-    .min(0)
-    .max(100)
-    .describe('On the scale of a comparison with the other-version check.'),
+  similarity: similaritySchema.describe(
+    'On the scale of a comparison with the other-version check.',
+  ),
   previewUrl: z
     .string()
     .startsWith('/')
@@ -47,6 +47,11 @@ export const catalogueCheckSchema = z.object({
     .array(catalogueResultSchema)
     .max(MAX_RESULT_COUNT)
     .describe('Most similar first. Empty unless status is done.'),
+  chanceSimilarity: similaritySchema
+    .nullable()
+    .describe(
+      'The highest similarity that chance explains in this search. Null with fewer than 25 results.',
+    ),
   createdAt: z.iso.datetime(),
 });
 

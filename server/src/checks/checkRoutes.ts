@@ -11,6 +11,7 @@ import type { Check } from '../database/schema';
 import { HOUR_SECONDS } from '../database/time';
 import { HttpError } from '../http/errors';
 import type { RoutePlugin } from '../http/routePlugin';
+import { estimateChanceSimilarity } from './chanceSimilarity';
 import {
   createCheck,
   deleteCheck,
@@ -40,6 +41,7 @@ function serialiseCheck(check: Check): CatalogueCheck {
         previewUrl: `/catalogue/checks/${id}/previews/${index}`,
       }),
     ),
+    chanceSimilarity: estimateChanceSimilarity(check.matches),
     createdAt: check.createdAt.toISOString(),
   };
 }
