@@ -45,5 +45,6 @@ export function createFfmpegDecoder(): AudioDecoder {
       );
       return { channels: channels.map(channel => channel.slice()) };
     },
+    freeUnusedAudio() {},
   };
 }

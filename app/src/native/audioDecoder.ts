@@ -17,13 +17,16 @@ export const audioDecoder: AudioDecoder = {
   },
 
   async decodeFile(uri, sampleRateHz) {
-    // Only a collection frees the native buffer of the previous track.
-    globalThis.gc?.();
     const buffer = await decodeAudioData(uri, sampleRateHz);
     return {
       channels: Array.from({ length: buffer.numberOfChannels }, (_, index) =>
         buffer.getChannelData(index),
       ),
     };
+  },
+
+  freeUnusedAudio() {
+    // Only a collection frees a native buffer.
+    globalThis.gc?.();
   },
 };

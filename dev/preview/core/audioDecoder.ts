@@ -23,4 +23,6 @@ export const browserAudioDecoder: AudioDecoder = {
       ),
     };
   },
+  // A page cannot start a collection.
+  freeUnusedAudio() {},
 };

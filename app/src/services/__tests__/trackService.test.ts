@@ -143,6 +143,17 @@ it('lists each recent file once, newest first', async () => {
   expect(tracks.map(({ title }) => title)).toEqual(['First again', 'Second']);
 });
 
+it('frees a decoded track after it is consumed', async () => {
+  const track = await importTestTrack(services);
+  const freeUnusedAudio = jest.spyOn(phone.audioDecoder, 'freeUnusedAudio');
+
+  await services.trackService.decodeTrack(track, () => {
+    freeUnusedAudio.mockClear();
+  });
+
+  expect(freeUnusedAudio).toHaveBeenCalledTimes(1);
+});
+
 describe('loadFeatures', () => {
   it('decodes nothing for another track with the same file', async () => {
     await services.featureService.loadFeatures(await importTestTrack(services));

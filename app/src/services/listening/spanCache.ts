@@ -1,4 +1,3 @@
-import { SAMPLE_RATE_HZ } from '@akin/engine';
 import pLimit from 'p-limit';
 
 import type { Track } from '../../repositories/track';
@@ -52,16 +51,13 @@ export function createSpanCache(
       blocksBySide.delete(side);
       blocks = undefined;
     }
-    blocks ??= await trackService.decodeTrack(
-      playlist.tracks[side],
-      SAMPLE_RATE_HZ,
-      audio =>
-        cutBlocks(
-          audio,
-          sortByPriority(playlist, excerpt).map(({ spans }) =>
-            addMargins(spans[side]),
-          ),
+    blocks ??= await trackService.decodeTrack(playlist.tracks[side], audio =>
+      cutBlocks(
+        audio,
+        sortByPriority(playlist, excerpt).map(({ spans }) =>
+          addMargins(spans[side]),
         ),
+      ),
     );
     blocksBySide.set(side, blocks);
     return createClip(blocks, excerpt.spans[side]);

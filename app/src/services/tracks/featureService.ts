@@ -2,7 +2,6 @@ import {
   decodeFeatures,
   encodeFeatures,
   extractFeatures,
-  SAMPLE_RATE_HZ,
   type ExtractionOptions,
   type TrackFeatures,
 } from '@akin/engine';
@@ -57,11 +56,8 @@ export function createFeatureService(
       if (cachedFeatures) {
         return cachedFeatures;
       }
-      const features = await trackService.decodeTrack(
-        track,
-        SAMPLE_RATE_HZ,
-        audio =>
-          extractFeatures(audio, { ...options, runtime: inferenceRuntime }),
+      const features = await trackService.decodeTrack(track, audio =>
+        extractFeatures(audio, { ...options, runtime: inferenceRuntime }),
       );
       await writeCache(path, features);
       return features;

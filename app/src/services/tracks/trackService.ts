@@ -42,7 +42,6 @@ export interface TrackService {
    */
   decodeTrack<Result>(
     track: Pick<Track, 'localUri'>,
-    sampleRateHz: number,
     consumeAudio: (audio: DecodedAudio) => Result | Promise<Result>,
   ): Promise<Result>;
   /** Calls `listener` before each decode, so that a cache can free its memory first. */
@@ -59,7 +58,6 @@ export function createTrackService(
 
   const decodeTrack: TrackService['decodeTrack'] = async (
     { localUri },
-    sampleRateHz,
     consumeAudio,
   ) => {
     if (!(await fileStore.hasFile(localUri))) {
@@ -68,9 +66,11 @@ export function createTrackService(
     // An async function would keep the samples alive until `consumeAudio` had finished.
     return enqueueDecoding(() => {
       decodingListeners.forEach(listener => listener(localUri));
+      audioDecoder.freeUnusedAudio();
       return audioDecoder
-        .decodeFile(fileStore.getUri(localUri), sampleRateHz)
-        .then(consumeAudio, throwUnreadableError);
+        .decodeFile(fileStore.getUri(localUri), SAMPLE_RATE_HZ)
+        .then(consumeAudio, throwUnreadableError)
+        .finally(audioDecoder.freeUnusedAudio);
     });
   };
 
@@ -106,7 +106,7 @@ export function createTrackService(
       storageCleaner.registerNewTrack(id);
       try {
         const file = await storeAudioFile(id, uri);
-        const overview = await decodeTrack(file, SAMPLE_RATE_HZ, audio =>
+        const overview = await decodeTrack(file, audio =>
           inspectAudio(audio, { runtime: inferenceRuntime, signal }),
         );
         const track: Track = {

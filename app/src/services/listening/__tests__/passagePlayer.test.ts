@@ -21,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 async function startTestPlayer(passages = [SHORT_PASSAGE]) {
   const capabilities = createListeningDoubles();
   const spanCache = createSpanCache({
-    decodeTrack: async (_track, _sampleRateHz, consumeAudio) =>
+    decodeTrack: async (_track, consumeAudio) =>
       consumeAudio(toDecodedAudio(createSilence(40))),
   });
   const tracks = { A: { localUri: 'a.wav' }, B: { localUri: 'b.wav' } };

@@ -14,7 +14,7 @@ const WHOLE_TRACK_PASSAGE = createPassage({
 });
 
 function createTestCache(passages: Passage[]) {
-  const decodeTrack = jest.fn(async (_track, _sampleRateHz, consumeAudio) =>
+  const decodeTrack = jest.fn(async (_track, consumeAudio) =>
     consumeAudio(toDecodedAudio(CHANNEL, CHANNEL)),
   );
   const cache = createSpanCache({ decodeTrack });
