@@ -88,7 +88,7 @@ def compose_progression(style: Style, timeline: Timeline, rng: Random) -> Progre
     boundary_beats = [0]
     while boundary_beats[-1] < timeline.beat_count:
         numeral = numerals[(first_index + len(chords)) % len(numerals)]
-        root_interval, quality = _parse_numeral(numeral)
+        root_interval, quality = parse_numeral(numeral)
         intervals = _TRIADS[quality]
         if rng.random() < style.seventh_probability + 0.2 * (numeral == "V"):
             is_diatonic = (root_interval + 11) % 12 in SCALES[mode]
@@ -110,7 +110,7 @@ def _draw_numerals(mode: Mode, rng: Random) -> list[str]:
     return numerals
 
 
-def _parse_numeral(numeral: str) -> tuple[int, Quality]:
+def parse_numeral(numeral: str) -> tuple[int, Quality]:
     """Return the root in semitones above the tonic, and the quality."""
     degree = numeral.strip("b°")
     interval = SCALES["major"][_DEGREES.index(degree.upper())] - numeral.startswith("b")
