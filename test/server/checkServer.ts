@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { startWorker } from '@akin/server';
+import { sql, type Kysely } from 'kysely';
 
 import {
   startTestServer,
@@ -62,6 +63,19 @@ export async function waitUntil(isSatisfied: () => boolean | Promise<boolean>) {
   while (!(await isSatisfied())) {
     await delay(20);
   }
+}
+
+/** Waits until `queryCount` queries in `database` are waiting for a lock. */
+export function waitForBlockedQueries<Tables>(
+  database: Kysely<Tables>,
+  queryCount: number,
+) {
+  return waitUntil(async () => {
+    const { rows } = await sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+    `.execute(database);
+    return rows.length >= queryCount;
+  });
 }
 
 /** Reserves a check over HTTP and returns a client of it. */

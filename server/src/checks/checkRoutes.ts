@@ -59,8 +59,12 @@ export const checkRoutes: RoutePlugin = async (server, dependencies) => {
         response: { 200: catalogueCheckSchema },
       },
     },
-    async ({ accountId, body }) =>
-      serialiseCheck(await createCheck(database, accountId, body.trackId)),
+    async ({ accountId, body }) => {
+      await refundExpiredChecks(dependencies, { accountId });
+      return serialiseCheck(
+        await createCheck(database, accountId, body.trackId),
+      );
+    },
   );
 
   server.get(
@@ -141,7 +145,7 @@ export const uploadRoutes: RoutePlugin = async (server, dependencies) => {
         maxRequestCount: MAX_UPLOADS_PER_HOUR,
         windowSeconds: HOUR_SECONDS,
       });
-      await receiveUpload(dependencies, id, raw);
+      await receiveUpload(dependencies, { id, accountId }, raw);
       return serialiseCheck(await getCheck(database, { id, accountId }));
     },
   );

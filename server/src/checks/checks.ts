@@ -11,7 +11,7 @@ import { deleteUploadFiles } from './uploadFiles';
 /** Short, because the app may never have learnt of a check whose upload does not start. */
 const RESERVATION_TIMEOUT_SECONDS = 5 * MINUTE_SECONDS;
 
-interface CheckKey {
+export interface CheckKey {
   readonly id: string;
   readonly accountId: string;
 }
@@ -70,11 +70,12 @@ export function getCheck(database: Database, key: CheckKey): Promise<Check> {
 /** Deletes the audio and records `outcome`. Only the first outcome of a check counts. */
 export async function finishCheck(
   { config, database }: Dependencies,
-  checkId: string,
+  { id, accountId }: CheckKey,
   outcome: CheckOutcome,
 ): Promise<void> {
-  await deleteUploadFiles(config, checkId);
+  await deleteUploadFiles(config, id);
   await database.transaction().execute(async transaction => {
+    await lockAccount(transaction, accountId);
     const check = await transaction
       .updateTable('catalogueChecks')
       .set(
@@ -83,7 +84,7 @@ export async function finishCheck(
           : { status: 'refunded', refundReason: outcome.refundReason },
       )
       .set({ expiresAt: null })
-      .where('id', '=', checkId)
+      .where('id', '=', id)
       .where('expiresAt', 'is not', null)
       .returning(['status', 'reservationId'])
       .executeTakeFirst();
@@ -100,14 +101,14 @@ export async function refundExpiredChecks(
 ): Promise<void> {
   const expiredChecks = await dependencies.database
     .selectFrom('catalogueChecks')
-    .select(['id', 'status'])
+    .select(['id', 'accountId', 'status'])
     .where(builder => builder.and(filter))
     .where('expiresAt', '<=', NOW)
     .execute();
-  for (const { id, status } of expiredChecks) {
-    await finishCheck(dependencies, id, {
+  for (const check of expiredChecks) {
+    await finishCheck(dependencies, check, {
       refundReason:
-        status === 'searching' ? 'search_timeout' : 'upload_incomplete',
+        check.status === 'searching' ? 'search_timeout' : 'upload_incomplete',
     });
   }
 }
@@ -118,6 +119,7 @@ export async function deleteCheck(
   key: CheckKey,
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
+    await lockAccount(transaction, key.accountId);
     const check = await transaction
       .deleteFrom('catalogueChecks')
       .where(builder => builder.and(key))

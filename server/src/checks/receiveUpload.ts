@@ -1,4 +1,4 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 
 import { sql } from 'kysely';
@@ -7,67 +7,80 @@ import type { Database } from '../database/schema';
 import { addSecondsToNow } from '../database/time';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
-import { finishCheck } from './checks';
-import { createPartialUploadPath, getUploadPath } from './uploadFiles';
+import { finishCheck, type CheckKey } from './checks';
+import {
+  appendToPartialUpload,
+  createPartialUpload,
+  getUploadPath,
+} from './uploadFiles';
+
+/** For a response that leaves the rest of the body unread. */
+const CLOSE_CONNECTION = { headers: { connection: 'close' } };
 
 /**
  * Streams `body` to disk and queues the search. Does nothing if the check already
- * has its audio or is finished. After a broken connection the upload can be repeated.
+ * has its audio or is finished. A repeated upload replaces one that is incomplete.
  */
 export async function receiveUpload(
   dependencies: Dependencies,
-  checkId: string,
+  check: CheckKey,
   body: IncomingMessage,
 ): Promise<void> {
   const { config, database } = dependencies;
-  if (
-    !(await advanceCheck(
-      database,
-      checkId,
-      'uploading',
-      config.UPLOAD_TIMEOUT_SECONDS,
-    ))
-  ) {
+  const isAwaitingAudio = await advanceCheck(
+    database,
+    check.id,
+    'uploading',
+    config.UPLOAD_TIMEOUT_SECONDS,
+  );
+  if (!isAwaitingAudio) {
     return;
   }
 
-  const partialPath = createPartialUploadPath(config, checkId);
+  const partialPath = await createPartialUpload(config, check.id);
   try {
-    await mkdir(config.UPLOAD_DIRECTORY, { recursive: true, mode: 0o700 });
-    await writeFile(
-      partialPath,
-      readLimitedBody(body, config.MAX_UPLOAD_BYTES),
-      { mode: 0o600 },
-    );
-    await database.transaction().execute(async transaction => {
-      if (
-        await advanceCheck(
-          transaction,
-          checkId,
-          'searching',
-          config.SEARCH_TIMEOUT_SECONDS,
-        )
-      ) {
-        await rename(partialPath, getUploadPath(config, checkId));
-        // Priority 1 runs after the scheduled jobs, so a queue of searches cannot delay refunds.
-        await sql`
-          select graphile_worker.add_job('search_catalogue', ${JSON.stringify({ checkId })}::json, priority => 1)
-        `.execute(transaction);
-      }
-    });
-  } catch (error) {
-    if (error instanceof HttpError && error.code === 'upload_too_large') {
-      await finishCheck(dependencies, checkId, { refundReason: error.code });
+    for await (const chunk of readLimitedBody(body, config.MAX_UPLOAD_BYTES)) {
+      await appendToPartialUpload(partialPath, chunk);
     }
-    throw error === body.errored
-      ? new HttpError(
-          'invalid_request',
-          'The connection closed during the upload',
-        )
-      : error;
+    await queueSearch(dependencies, check.id, partialPath);
+  } catch (error) {
+    const { code } = error as HttpError | NodeJS.ErrnoException;
+    if (code === 'upload_too_large') {
+      await finishCheck(dependencies, check, { refundReason: code });
+    }
+    if (code === 'ENOENT' || error === body.errored) {
+      throw new HttpError(
+        'invalid_request',
+        `The upload of check ${check.id} was interrupted, cancelled or replaced`,
+        CLOSE_CONNECTION,
+      );
+    }
+    throw error;
   } finally {
     await rm(partialPath, { force: true });
   }
+}
+
+function queueSearch(
+  { config, database }: Dependencies,
+  checkId: string,
+  partialPath: string,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const isAwaitingAudio = await advanceCheck(
+      transaction,
+      checkId,
+      'searching',
+      config.SEARCH_TIMEOUT_SECONDS,
+    );
+    if (isAwaitingAudio) {
+      await rename(partialPath, getUploadPath(config, checkId));
+      // Priority 1 runs after the scheduled jobs, so a queue of searches cannot delay refunds.
+      await sql`
+        select graphile_worker.add_job('search_catalogue', ${JSON.stringify({ checkId })}::json, priority => 1)
+      `.execute(transaction);
+    }
+  });
 }
 
 /** Returns false, and changes nothing, unless the check is waiting for its audio. */
@@ -95,9 +108,7 @@ async function* readLimitedBody(
       throw new HttpError(
         'upload_too_large',
         `The audio must be at most ${maxByteCount} bytes`,
-        {
-          headers: { connection: 'close' },
-        },
+        CLOSE_CONNECTION,
       );
     }
   }

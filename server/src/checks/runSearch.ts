@@ -1,3 +1,5 @@
+import { access, constants } from 'node:fs/promises';
+
 import { TrackError } from '@akin/engine';
 
 import type { Dependencies } from '../dependencies';
@@ -11,13 +13,13 @@ export async function runSearch(
 ): Promise<void> {
   const check = await dependencies.database
     .selectFrom('catalogueChecks')
-    .select('status')
+    .select(['id', 'accountId', 'status'])
     .where('id', '=', checkId)
     .executeTakeFirst();
   if (check?.status === 'searching') {
     await finishCheck(
       dependencies,
-      checkId,
+      check,
       await searchUpload(dependencies, checkId),
     );
   }
@@ -31,7 +33,10 @@ async function searchUpload(
     if ((await catalogue.countSongs()) === 0) {
       return { refundReason: 'empty_catalogue' };
     }
-    const matches = await catalogue.searchSongs(getUploadPath(config, checkId));
+    const audioPath = getUploadPath(config, checkId);
+    // A missing file is the server's fault, which ffmpeg would report as unreadable audio.
+    await access(audioPath, constants.R_OK);
+    const matches = await catalogue.searchSongs(audioPath);
     return matches.length > 0 ? { matches } : { refundReason: 'no_music' };
   } catch (error) {
     if (error instanceof TrackError) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { appendFile, constants, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { glob } from 'tinyglobby';
@@ -13,12 +13,32 @@ export function getUploadPath(config: Config, checkId: string): string {
   return path.join(config.UPLOAD_DIRECTORY, `${checkId}.${EXTENSION}`);
 }
 
-/** Each attempt has its own file, because a retry can overlap a stalled attempt. */
-export function createPartialUploadPath(
+/** Creates the empty file of one upload attempt, and deletes those of the check's other attempts. */
+export async function createPartialUpload(
   config: Config,
   checkId: string,
-): string {
-  return getUploadPath(config, `${checkId}.${randomUUID()}`);
+): Promise<string> {
+  const partialPath = getUploadPath(config, `${checkId}.${randomUUID()}`);
+  await mkdir(config.UPLOAD_DIRECTORY, { recursive: true, mode: 0o700 });
+  await writeFile(partialPath, '', { mode: 0o600 });
+  await deleteUploadFiles(config, checkId, [
+    partialPath,
+    getUploadPath(config, checkId),
+  ]);
+  return partialPath;
+}
+
+/**
+ * Rejects with `ENOENT` once any process has deleted the file. An open file would
+ * instead keep growing, and keep the audio on disk, for as long as the client sends.
+ */
+export function appendToPartialUpload(
+  partialPath: string,
+  chunk: Buffer,
+): Promise<void> {
+  return appendFile(partialPath, chunk, {
+    flag: constants.O_WRONLY | constants.O_APPEND,
+  });
 }
 
 async function listUploadFiles(
@@ -36,9 +56,10 @@ async function listUploadFiles(
 export async function deleteUploadFiles(
   config: Config,
   checkId: string,
+  keptPaths: readonly string[] = [],
 ): Promise<void> {
   for (const file of await listUploadFiles(config)) {
-    if (file.checkId === checkId) {
+    if (file.checkId === checkId && !keptPaths.includes(file.filePath)) {
       await rm(file.filePath, { force: true });
     }
   }

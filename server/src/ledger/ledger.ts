@@ -8,7 +8,10 @@ interface LedgerEntry {
   readonly reservationId?: string;
 }
 
-/** Serialises changes to one account's balance until `transaction` ends. */
+/**
+ * Serialises changes to one account's balance until `transaction` ends. Call it before
+ * changing any of the account's rows, or the transaction can deadlock with the account's deletion.
+ */
 export async function lockAccount(
   transaction: DatabaseTransaction,
   accountId: string,

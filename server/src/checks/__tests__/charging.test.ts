@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { TrackError } from '@akin/engine';
+import { sql } from 'kysely';
 
 import {
   createFixedCatalogue,
@@ -12,6 +13,7 @@ import {
   listUploadedFiles,
   setUpServerWithWorker,
   signInWithBalance,
+  waitForBlockedQueries,
 } from '../../../../test/server/checkServer';
 
 const server = setUpServerWithWorker();
@@ -146,6 +148,36 @@ it('refunds an abandoned check once, however many requests find it expired', asy
     refundReason: 'upload_incomplete',
   });
   expect(await user.getAccount()).toMatchObject({ checkBalance: 1 });
+});
+
+it('spends the check of an expired reservation that no worker has refunded', async () => {
+  const user = await signInWithBalance(server, 1);
+  await (await createCheck(server, user)).expireCheck();
+
+  const { status } = await user.sendRequest('POST', '/catalogue/checks', {
+    trackId: randomUUID(),
+  });
+
+  expect(status).toBe(200);
+});
+
+it('does not deadlock when the account is deleted during a refund', async () => {
+  const user = await signInWithBalance(server, 1);
+  const check = await createCheck(server, user);
+  const blockingTransaction = await server.database
+    .startTransaction()
+    .execute();
+  await sql`select from catalogue_checks where id = ${check.id} for update`.execute(
+    blockingTransaction,
+  );
+
+  const refund = user.sendRequest('DELETE', check.path);
+  await waitForBlockedQueries(server.database, 1);
+  const deletion = user.sendRequest('DELETE', '/account');
+  await waitForBlockedQueries(server.database, 2);
+  await blockingTransaction.commit().execute();
+
+  expect([(await refund).status, (await deletion).status]).toEqual([204, 204]);
 });
 
 describe('deleting a check', () => {

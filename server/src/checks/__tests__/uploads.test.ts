@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import {
   createCheck,
@@ -44,10 +46,35 @@ function createStalledBody(byteCount: number) {
   });
 }
 
+/** Sends no body, because writing to the connection that the server closes could hide its response. */
+async function sendUploadHeaders(contentLength: number) {
+  const upload = request(`${server.url}${check.path}/audio`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-length': contentLength,
+    },
+  });
+  upload.flushHeaders();
+  const [response] = await once(upload, 'response');
+  await text(response);
+  return { status: response.statusCode };
+}
+
+function waitForUploadedBytes(byteCount: number) {
+  const { UPLOAD_DIRECTORY } = server.dependencies.config;
+  return waitUntil(() =>
+    listUploadedFiles(server).some(
+      fileName =>
+        statSync(path.join(UPLOAD_DIRECTORY, fileName)).size === byteCount,
+    ),
+  );
+}
+
 async function interruptUpload() {
   const controller = new AbortController();
   const upload = check.uploadAudio(createStalledBody(1000), controller.signal);
-  await waitUntil(() => listUploadedFiles(server).length > 0);
+  await waitForUploadedBytes(1000);
   controller.abort();
   await expect(upload).rejects.toThrow();
   await waitUntil(() => listUploadedFiles(server).length === 0);
@@ -74,16 +101,34 @@ it('keeps the first audio when an upload is repeated', async () => {
 });
 
 it.each([
-  ['declared', () => randomBytes(MAX_UPLOAD_BYTES + 1)],
-  ['chunked', () => createStalledBody(MAX_UPLOAD_BYTES + 1)],
-])('refunds an oversized %s body with status 413', async (_, createBody) => {
-  const { status } = await check.uploadAudio(createBody());
+  ['declared', () => sendUploadHeaders(MAX_UPLOAD_BYTES + 1)],
+  ['chunked', () => check.uploadAudio(createStalledBody(MAX_UPLOAD_BYTES + 1))],
+])('refunds an oversized %s body with status 413', async (_, sendUpload) => {
+  const { status } = await sendUpload();
 
   expect(status).toBe(413);
   expect(await check.getCheck()).toMatchObject({
     refundReason: 'upload_too_large',
   });
   expect(listUploadedFiles(server)).toEqual([]);
+});
+
+it.each([
+  ['its check is deleted', () => user.sendRequest('DELETE', check.path)],
+  ['its account is deleted', () => user.sendRequest('DELETE', '/account')],
+  ['its check expires', () => check.expireCheck().then(check.getCheck)],
+  ['a retry replaces it', () => check.uploadAudio()],
+])('stops a running upload when %s', async (_, cancelUpload) => {
+  const { readable, writable } = new TransformStream();
+  const writer = writable.getWriter();
+  const upload = check.uploadAudio(readable);
+  await writer.write(randomBytes(1000));
+  await waitForUploadedBytes(1000);
+  await cancelUpload();
+
+  await writer.write(randomBytes(1000));
+
+  expect((await upload).status).toBe(400);
 });
 
 it('accepts the audio after an interrupted upload', async () => {
@@ -101,6 +146,17 @@ it('refunds an interrupted upload when it expires', async () => {
 
   expect(await check.getCheck()).toMatchObject({
     refundReason: 'upload_incomplete',
+  });
+});
+
+it('reports a failed search, not unreadable audio, when the worker cannot find the upload', async () => {
+  await check.uploadAudio();
+  rmSync(getUploadPath(server.dependencies.config, check.id));
+
+  await runSearch(server.dependencies, check.id);
+
+  expect(await check.getCheck()).toMatchObject({
+    refundReason: 'search_failed',
   });
 });
 
