@@ -81,9 +81,9 @@ export function formatNumeral(chord: Triad, key: Triad): string {
 
 /** Chooses the spelling that lies nearest to `key` on the circle of fifths. */
 function formatRoot(chord: Triad, key: Triad): string {
-  const keySharpCount = wrapFifths(getFifthsFromC(key));
-  const chordSharpCount =
-    keySharpCount + wrapFifths(getFifthsFromC(chord) - keySharpCount);
+  // Six sharps are preferred to six flats, which would need a chord on Cb.
+  const keySharpCount = wrapFifths(getFifthsFromC(key), -5);
+  const chordSharpCount = wrapFifths(getFifthsFromC(chord), keySharpCount - 6);
   return (chordSharpCount > 0 ? SHARP_NAMES : FLAT_NAMES)[chord.root];
 }
 
@@ -92,7 +92,7 @@ function getFifthsFromC({ root, isMinor }: Triad): number {
   return 7 * (isMinor ? root + 3 : root);
 }
 
-/** Returns the equivalent number of fifths from −6 to 5. */
-function wrapFifths(fifths: number): number {
-  return getPitchClass(fifths + 6) - 6;
+/** Returns the enharmonic number of fifths from `minimum` to `minimum + 11`. */
+function wrapFifths(fifths: number, minimum: number): number {
+  return minimum + getPitchClass(fifths - minimum);
 }

@@ -15,8 +15,18 @@ it('names the 24 keys with at most six accidentals', () => {
   );
 
   expect(tonics.join(' ')).toBe(
-    'C Db D Eb E F Gb G Ab A Bb B C C# D Eb E F F# G G# A Bb B',
+    'C Db D Eb E F F# G Ab A Bb B C C# D D# E F F# G G# A Bb B',
   );
+});
+
+it('spells the subdominant of every key three letters above its tonic', () => {
+  const letterSteps = Array.from({ length: TRIAD_COUNT }, (_, index) => {
+    const key = getTriad(index);
+    const subdominant = formatChord({ ...key, root: (key.root + 5) % 12 }, key);
+    return (subdominant.charCodeAt(0) - formatKey(key).charCodeAt(0) + 7) % 7;
+  });
+
+  expect(new Set(letterSteps)).toEqual(new Set([3]));
 });
 
 it.each([
