@@ -34,7 +34,7 @@ function buildSpectrogramGraph(graph: GraphBuilder): void {
   );
 }
 
-/** The mean rise of the log magnitudes across each frame, limited to 1, as `[1, 1, frame, attack kind]`. */
+/** The mean rise of the log magnitudes across each frame, limited to 1, as `[1, frame, attack kind]`. */
 function buildAttacksGraph(graph: GraphBuilder): void {
   const padded = graph.addNode(
     'Pad',
@@ -44,9 +44,9 @@ function buildAttacksGraph(graph: GraphBuilder): void {
     ],
     { mode: 'edge' },
   );
-  const changes = graph.addNode('Conv', [
-    graph.addNode('Unsqueeze', [padded, [0]]),
-    graph.addConstant([1, 1, 3, 1], (_filter, _channel, tap) => tap - 1),
+  const changes = graph.addNode('Sub', [
+    graph.addNode('Slice', [padded, [2], [Number.MAX_SAFE_INTEGER], [1]]),
+    graph.addNode('Slice', [padded, [0], [-2], [1]]),
   ]);
   const filterbank = graph.addConstant(
     [BAND_COUNT, ATTACK_KINDS.length],
