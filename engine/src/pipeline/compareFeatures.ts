@@ -7,7 +7,11 @@ import type { ComparisonResult, Dimension } from '../result/schemas';
 import { WEIGHTED_DIMENSIONS } from '../result/score';
 import { buildResult } from './buildResult';
 import { matchDimension } from './matchDimension';
-import { scoreDimension, type DimensionMatches } from './scoreDimension';
+import {
+  getCalibration,
+  scoreDimension,
+  type DimensionMatches,
+} from './scoreDimension';
 import { STAGE_BY_DIMENSION, type AnalysisStage } from './stages';
 import { isSoloMelody, type TrackFeatures } from './trackFeatures';
 
@@ -35,10 +39,17 @@ export async function compareFeatures(
   async function runStage(dimension: Dimension): Promise<void> {
     const stage = STAGE_BY_DIMENSION[dimension];
     options.onProgress?.(stage, 0);
-    matches[dimension] = await matchDimension(dimension, featuresA, featuresB, {
-      ...context,
-      reportProgress: fraction => options.onProgress?.(stage, fraction),
-    });
+    if (getCalibration(dimension, hasSoloMelody)) {
+      matches[dimension] = await matchDimension(
+        dimension,
+        featuresA,
+        featuresB,
+        {
+          ...context,
+          reportProgress: fraction => options.onProgress?.(stage, fraction),
+        },
+      );
+    }
     options.onStageEnd?.(
       stage,
       scoreDimension(dimension, matches, hasSoloMelody)?.value ?? null,

@@ -40,15 +40,23 @@ export function getFusedMatch(
     : match;
 }
 
-/** `hasSoloMelody` is true when either track is an unaccompanied melody. */
+/**
+ * Returns undefined for a dimension that is not measured. `hasSoloMelody` is
+ * true when either track is an unaccompanied melody.
+ */
+export function getCalibration(
+  dimension: Dimension,
+  hasSoloMelody: boolean,
+): Calibration | undefined {
+  return (hasSoloMelody ? SOLO_CALIBRATIONS : CALIBRATIONS)[dimension];
+}
+
 export function scoreDimension(
   dimension: Dimension,
   matches: DimensionMatches,
   hasSoloMelody: boolean,
 ): ScoredDimension | null {
-  const calibration = (hasSoloMelody ? SOLO_CALIBRATIONS : CALIBRATIONS)[
-    dimension
-  ];
+  const calibration = getCalibration(dimension, hasSoloMelody);
   const match = getFusedMatch(dimension, matches);
   return match && calibration ? scoreMatch(match, calibration) : null;
 }
