@@ -155,6 +155,14 @@ export async function startRecording(
   await act(async () => audioRecorder.reportProgress(durationMs, levelDb));
 }
 
+/** Keeps a 12-second take, and waits until Record has closed and the slot shows it. */
+export async function keepTake() {
+  await pressButton('Keep');
+  await screen.findByText('0:12 · Recording');
+  // The navigator runs further effects after the render that removes a screen.
+  await act(async () => {});
+}
+
 export async function listStoredTracks(phone: TestCapabilities) {
   const { tracks } = createCoreServices(phone).repositories;
   return tracks.getRecords(await tracks.listIds());

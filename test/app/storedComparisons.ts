@@ -81,7 +81,10 @@ export async function startTestComparison(
   return { comparisonId, trackA, trackB };
 }
 
-/** Stores a finished comparison, as an earlier launch of the app would have. */
+/**
+ * Stores a finished comparison, as an earlier launch of the app would have. The
+ * app must not be mounted, because its clean-up would remove the new tracks.
+ */
 export async function storeComparison(
   capabilities: CoreCapabilities,
   options?: Parameters<typeof startTestComparison>[1],

@@ -1,6 +1,6 @@
+import { startHttpServer } from '@akin/test/server/httpServer';
 import { z } from 'zod';
 
-import { startHttpServer } from '../../../../test/server/httpServer';
 import { createHttpClient, emptyResponseSchema } from '../httpClient';
 
 let server;

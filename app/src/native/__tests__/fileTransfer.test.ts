@@ -17,6 +17,7 @@ jest.mock('react-native-blob-util', () => {
     cancelRequest: jest.fn(),
     enableUploadProgressReport: jest.fn(),
     fetchBlob: jest.fn(),
+    fetchBlobForm: jest.fn(),
   };
   return jest.requireActual('react-native-blob-util');
 });

@@ -1,14 +1,13 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-
 import {
   completeSignIn,
   createConnectedPhone,
   openAccount,
-} from '../../../../test/app/connectedPhone';
-import { pressButton, renderApp } from '../../../../test/app/renderApp';
-import { createReceipt } from '../../../../test/server/receipts';
-import { setUpTestServer } from '../../../../test/server/testServer';
+} from '@akin/test/app/connectedPhone';
+import { pressButton, renderApp } from '@akin/test/app/renderApp';
+import { createReceipt } from '@akin/test/server/receipts';
+import { setUpTestServer } from '@akin/test/server/testServer';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 const server = setUpTestServer();
 let user;

@@ -1,8 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { FIXED_MATCHES } from '../../../../dev/server/fixedCatalogue';
+import { FIXED_MATCHES } from '@akin/dev/server/fixedCatalogue';
 import {
   findResults,
   giveConsent,
@@ -11,28 +7,28 @@ import {
   openCheckForm,
   openConnectedResults,
   startSearch,
-} from '../../../../test/app/catalogueSteps';
-import { chooseSongFile } from '../../../../test/app/comparisonSteps';
+} from '@akin/test/app/catalogueSteps';
+import { chooseSongFile } from '@akin/test/app/comparisonSteps';
 import {
   completeSignIn,
   createConnectedPhone,
-} from '../../../../test/app/connectedPhone';
-import {
-  pressControl,
-  startRecording,
-} from '../../../../test/app/listeningSteps';
-import { pressButton, renderApp } from '../../../../test/app/renderApp';
+} from '@akin/test/app/connectedPhone';
+import { pressControl, startRecording } from '@akin/test/app/listeningSteps';
+import { pressButton, renderApp } from '@akin/test/app/renderApp';
 import {
   createAudioFile,
   SONG_A_PATH,
   SONG_B_PATH,
-} from '../../../../test/app/storedComparisons';
-import { SONG_IN_A_MINOR } from '../../../../test/audio/arrangements';
-import { synthesiseSong } from '../../../../test/audio/synthesis';
+} from '@akin/test/app/storedComparisons';
+import { SONG_IN_A_MINOR } from '@akin/test/audio/arrangements';
+import { synthesiseSong } from '@akin/test/audio/synthesis';
 import {
   setUpServerWithWorker,
   signInWithBalance,
-} from '../../../../test/server/checkServer';
+} from '@akin/test/server/checkServer';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+
 import { StorageFullError } from '../../services/capabilities/storageFullError';
 
 const server = setUpServerWithWorker();

@@ -1,21 +1,17 @@
-import { readFile } from 'node:fs/promises';
-
-import { act, screen, waitFor } from '@testing-library/react-native';
-
-import { FIXED_MATCHES } from '../../../../dev/server/fixedCatalogue';
+import { FIXED_MATCHES } from '@akin/dev/server/fixedCatalogue';
 import {
   listSavedChecks,
   openCheckForm,
   startSearch,
-} from '../../../../test/app/catalogueSteps';
-import { findScoreRing } from '../../../../test/app/comparisonSteps';
-import { relaunchApp } from '../../../../test/app/connectedPhone';
-import {
-  pressButton,
-  type TestCapabilities,
-} from '../../../../test/app/renderApp';
-import { SONG_B_PATH } from '../../../../test/app/storedComparisons';
-import { setUpServerWithWorker } from '../../../../test/server/checkServer';
+} from '@akin/test/app/catalogueSteps';
+import { findScoreRing } from '@akin/test/app/comparisonSteps';
+import { relaunchApp } from '@akin/test/app/connectedPhone';
+import { pressButton, type TestCapabilities } from '@akin/test/app/renderApp';
+import { SONG_B_PATH } from '@akin/test/app/storedComparisons';
+import { setUpServerWithWorker } from '@akin/test/server/checkServer';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { readFile } from 'node:fs/promises';
+
 import { createServices } from '../../services/createServices';
 
 const server = setUpServerWithWorker();

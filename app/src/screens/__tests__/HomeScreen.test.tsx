@@ -59,8 +59,12 @@ it('shows no Recent heading until storage answers', async () => {
 it('lists stored comparisons newest first, with titles, score and date', async () => {
   await renderApp(
     await createPhoneWith(
-      { score: 14, band: 'Low' },
-      { score: 71, band: 'High' },
+      { score: 14, band: 'Low', createdAt: new Date(2020, 0, 8).toISOString() },
+      {
+        score: 71,
+        band: 'High',
+        createdAt: new Date(2020, 0, 9).toISOString(),
+      },
     ),
   );
 
@@ -69,10 +73,10 @@ it('lists stored comparisons newest first, with titles, score and date', async (
   });
 
   expect(firstRow).toHaveAccessibleName(
-    'Paper Lanterns and Night Ferry, score 71, High, Today',
+    'Paper Lanterns and Night Ferry, score 71, High, 9 Jan 2020',
   );
   expect(secondRow).toHaveAccessibleName(
-    'Paper Lanterns and Night Ferry, score 14, Low, Today',
+    'Paper Lanterns and Night Ferry, score 14, Low, 8 Jan 2020',
   );
 });
 

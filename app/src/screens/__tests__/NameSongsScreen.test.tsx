@@ -1,12 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   HUMMED_SONG_A,
   openConnectedResults,
-} from '../../../../test/app/catalogueSteps';
-import { suspendDecoding } from '../../../../test/app/comparisonSteps';
-import { pressButton } from '../../../../test/app/renderApp';
-import { setUpTestServer } from '../../../../test/server/testServer';
+} from '@akin/test/app/catalogueSteps';
+import { suspendDecoding } from '@akin/test/app/comparisonSteps';
+import { pressButton } from '@akin/test/app/renderApp';
+import { setUpTestServer } from '@akin/test/server/testServer';
+import { screen } from '@testing-library/react-native';
 
 const SONG = { externalId: '1', title: 'Harbour Air', artist: 'The Low Tides' };
 

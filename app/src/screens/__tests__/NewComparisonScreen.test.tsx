@@ -4,7 +4,7 @@ import {
   findScoreRing,
   suspendDecoding,
 } from '@akin/test/app/comparisonSteps';
-import { startRecording } from '@akin/test/app/listeningSteps';
+import { keepTake, startRecording } from '@akin/test/app/listeningSteps';
 import {
   createTestCapabilities,
   pressButton,
@@ -219,8 +219,7 @@ describe('with a new recording in slot B', () => {
     await pressButton('Record song B');
     await startRecording(phone, 12_000);
     await pressButton('Stop');
-    await pressButton('Keep');
-    await screen.findByText('0:12 · Recording');
+    await keepTake();
     return phone;
   }
 

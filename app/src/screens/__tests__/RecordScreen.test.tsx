@@ -1,5 +1,6 @@
 import { changeAppState } from '@akin/test/app/appState';
 import {
+  keepTake,
   listStoredTracks,
   openRecordScreen,
   startRecording,
@@ -158,9 +159,9 @@ describe('a finished take', () => {
   it('fills the slot with a microphone track on Keep', async () => {
     const phone = await recordTake();
 
-    await pressButton('Keep');
+    await keepTake();
 
-    expect(await screen.findByText('0:12 · Recording')).toBeOnTheScreen();
+    expect(screen.getByText('0:12 · Recording')).toBeOnTheScreen();
     expect(await listStoredTracks(phone)).toMatchObject([{ source: 'mic' }]);
   });
 
@@ -196,9 +197,9 @@ describe('a finished take', () => {
     await pressButton('Keep');
     await screen.findByText('This phone is full');
 
-    await pressButton('Keep');
+    await keepTake();
 
-    expect(await screen.findByText('0:12 · Recording')).toBeOnTheScreen();
+    expect(screen.getByText('0:12 · Recording')).toBeOnTheScreen();
   });
 
   it('is replaced by a new recording after confirmation', async () => {

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import {
   completeSignIn,
   createConnectedPhone,
@@ -7,13 +5,14 @@ import {
   relaunchApp,
   submitCode,
   submitEmail,
-} from '../../../../test/app/connectedPhone';
-import { pressButton } from '../../../../test/app/renderApp';
-import { createWrongCode } from '../../../../test/server/fakeMailSender';
+} from '@akin/test/app/connectedPhone';
+import { pressButton } from '@akin/test/app/renderApp';
+import { createWrongCode } from '@akin/test/server/fakeMailSender';
 import {
   createUniqueEmail,
   setUpTestServer,
-} from '../../../../test/server/testServer';
+} from '@akin/test/server/testServer';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const server = setUpTestServer();
 let phone;

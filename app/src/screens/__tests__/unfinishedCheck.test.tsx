@@ -1,20 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
-
 import {
   findResults,
   openCheckForm,
   stallNextUpload,
   startSearch,
-} from '../../../../test/app/catalogueSteps';
+} from '@akin/test/app/catalogueSteps';
 import {
   createConnectedPhone,
   relaunchApp,
-} from '../../../../test/app/connectedPhone';
-import { pressButton } from '../../../../test/app/renderApp';
+} from '@akin/test/app/connectedPhone';
+import { pressButton } from '@akin/test/app/renderApp';
 import {
   setUpServerWithWorker,
   suspendSearches,
-} from '../../../../test/server/checkServer';
+} from '@akin/test/server/checkServer';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 const server = setUpServerWithWorker();
 
@@ -36,10 +35,13 @@ it('shows its upload progress on Home', async () => {
 });
 
 it('returns the check and keeps the song when the upload is cancelled', async () => {
-  await startStalledUpload();
+  const { user } = await startStalledUpload();
 
   await pressButton('Cancel');
 
+  await waitFor(async () =>
+    expect(await user.getAccount()).toMatchObject({ checkBalance: 2 }),
+  );
   expect(await screen.findByText('2 checks')).toBeOnTheScreen();
   expect(
     await screen.findByRole('button', { name: 'Play Paper Lanterns' }),

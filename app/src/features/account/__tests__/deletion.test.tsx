@@ -1,14 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
-
 import {
   createConnectedPhone,
   openAccount,
   relaunchApp,
-} from '../../../../../test/app/connectedPhone';
-import { pressButton } from '../../../../../test/app/renderApp';
-import { storeComparison } from '../../../../../test/app/storedComparisons';
-import { dumpDatabase } from '../../../../../test/server/dumpDatabase';
-import { setUpTestServer } from '../../../../../test/server/testServer';
+} from '@akin/test/app/connectedPhone';
+import { pressButton } from '@akin/test/app/renderApp';
+import { storeComparison } from '@akin/test/app/storedComparisons';
+import { dumpDatabase } from '@akin/test/server/dumpDatabase';
+import { setUpTestServer } from '@akin/test/server/testServer';
+import { screen, waitFor } from '@testing-library/react-native';
+
 import { createServices } from '../../../services/createServices';
 
 const server = setUpTestServer();
@@ -121,6 +121,7 @@ describe('offline', () => {
   });
 
   it('keeps a comparison that was made while the deletion was pending', async () => {
+    await screen.unmountAsync();
     const { trackA } = await storeComparison(phone);
     phone.network.setOnline(true);
 

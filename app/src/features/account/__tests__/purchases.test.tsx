@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import {
   createConnectedPhone,
   openAccount,
-} from '../../../../../test/app/connectedPhone';
-import { pressButton, renderApp } from '../../../../../test/app/renderApp';
-import { setUpTestServer } from '../../../../../test/server/testServer';
+} from '@akin/test/app/connectedPhone';
+import { pressButton, renderApp } from '@akin/test/app/renderApp';
+import { setUpTestServer } from '@akin/test/server/testServer';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { BillingError } from '../../../services/capabilities/billing';
 
 const BUY_PACK = 'Buy 10 checks, £4.99';
