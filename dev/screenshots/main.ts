@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-
 import pLimit from 'p-limit';
 
 import { launchChromium } from '../preview/launchChromium';
@@ -11,14 +10,18 @@ import { accountScenarios } from './scenarios/account';
 import { analysingScenarios } from './scenarios/analysing';
 import { catalogueScenarios } from './scenarios/catalogue';
 import { homeScenarios } from './scenarios/home';
-import { listeningScenarios } from './scenarios/listening';
 import { newComparisonScenarios } from './scenarios/newComparison';
+import { passageScenarios } from './scenarios/passagePlayer';
+import { recordScenarios } from './scenarios/record';
+import { resultsScenarios } from './scenarios/results';
 
 const SCENARIOS = [
   ...homeScenarios,
   ...newComparisonScenarios,
   ...analysingScenarios,
-  ...listeningScenarios,
+  ...resultsScenarios,
+  ...passageScenarios,
+  ...recordScenarios,
   ...accountScenarios,
   ...catalogueScenarios,
 ];

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { LINE_WIDTH, useColors, type ColorName } from '../theme';
+import { Playhead } from './Playhead';
 import { useLayoutWidth } from './useLayoutWidth';
 
 export const BAR_WIDTH = 1.5;
@@ -129,17 +130,9 @@ export function Waveform({
               </Group>
             );
           })}
-          {playhead && (
-            <Rect
-              x={playheadX}
-              y={0}
-              width={LINE_WIDTH}
-              height={height}
-              color={colors.foreground}
-            />
-          )}
         </Canvas>
       )}
+      {playhead && <Playhead x={playheadX} />}
     </View>
   );
 }

@@ -8,13 +8,20 @@ import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AccountScreen } from '../screens/AccountScreen';
 import { AnalysingScreen } from '../screens/AnalysingScreen';
+import { CatalogueCheckScreen } from '../screens/CatalogueCheckScreen';
+import { CatalogueResultsScreen } from '../screens/CatalogueResultsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LegalNoteScreen } from '../screens/LegalNoteScreen';
+import { NameSongsScreen } from '../screens/NameSongsScreen';
 import { NewComparisonScreen } from '../screens/NewComparisonScreen';
+import { PassagePlayerScreen } from '../screens/PassagePlayerScreen';
+import { RecordScreen } from '../screens/RecordScreen';
+import { ResultsScreen } from '../screens/ResultsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SongChordsScreen } from '../screens/SongChordsScreen';
 import { useColors } from '../theme';
-import { accountScreens } from './accountScreens';
-import { catalogueScreens } from './catalogueScreens';
-import { listeningScreens } from './listeningScreens';
 
 const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
@@ -23,9 +30,20 @@ const RootStack = createNativeStackNavigator({
     Home: HomeScreen,
     NewComparison: NewComparisonScreen,
     Analysing: AnalysingScreen,
-    ...listeningScreens,
-    ...accountScreens,
-    ...catalogueScreens,
+    Results: ResultsScreen,
+    SongChords: SongChordsScreen,
+    PassagePlayer: {
+      screen: PassagePlayerScreen,
+      // Horizontal drags seek and set the balance, so only a swipe from the edge goes back.
+      options: { fullScreenGestureEnabled: false },
+    },
+    Record: RecordScreen,
+    Account: AccountScreen,
+    SignIn: SignInScreen,
+    LegalNote: LegalNoteScreen,
+    NameSongs: NameSongsScreen,
+    CatalogueCheck: CatalogueCheckScreen,
+    CatalogueResults: CatalogueResultsScreen,
   },
 }).with(function StackWithMotionSetting({ Navigator }) {
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CATALOGUE_CHECK_TITLE } from '../features/catalogueCheck/checkDescriptions';
 import { PairCheckForm } from '../features/catalogueCheck/PairCheckForm';
 import { SingleCheckForm } from '../features/catalogueCheck/SingleCheckForm';
-import { ComparisonLoader } from '../features/results/ComparisonLoader';
+import { ComparisonLoader } from '../features/comparison/ComparisonLoader';
 
 /** With `comparisonId` it offers both songs of a comparison, and otherwise a slot that holds `trackId`. */
 type CatalogueCheckScreenProps = StaticScreenProps<

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ComparisonLoader } from '../features/comparison/ComparisonLoader';
 import {
   NAME_SONGS_TITLE,
   NameSongsView,
 } from '../features/nameSongs/NameSongsView';
-import { ComparisonLoader } from '../features/results/ComparisonLoader';
 
 export function NameSongsScreen({
   route,

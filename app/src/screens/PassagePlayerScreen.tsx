@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ComparisonLoader } from '../features/comparison/ComparisonLoader';
 import { PassagePlayerView } from '../features/passagePlayer/PassagePlayerView';
-import { ComparisonLoader } from '../features/results/ComparisonLoader';
 
 export function PassagePlayerScreen({
   route,

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ComparisonLoader } from '../features/results/ComparisonLoader';
+import { ComparisonLoader } from '../features/comparison/ComparisonLoader';
 import { ResultsView } from '../features/results/ResultsView';
 
 export function ResultsScreen({

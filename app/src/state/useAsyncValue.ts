@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import {
   classifyRequestError,
   type RequestErrorCode,
-} from '../services/catalogue/requestErrors';
+} from '../services/requestErrors';
 
 type Loader<Value> = (signal: AbortSignal) => Promise<Value>;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import {
   classifyRequestError,
   type RequestErrorCode,
-} from '../services/catalogue/requestErrors';
+} from '../services/requestErrors';
 import { useAsyncAction } from './useAsyncAction';
 
 export interface RequestAction {

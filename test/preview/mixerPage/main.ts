@@ -4,7 +4,7 @@ import {
   listVoices,
   type MixSettings,
 } from '@akin/app/src/services/listening/mixSettings';
-import { createPair, type Pair } from '@akin/app/src/services/listening/sides';
+import { createPair, type Pair } from '@akin/app/src/services/sides';
 import { createPitchShiftFactory } from '@akin/dev/preview/listening/audioOutput';
 import { SAMPLE_RATE_HZ, type Passage } from '@akin/engine';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { NeedsConnection } from '../../components/NeedsConnection';
-import { logUnlessRecoverable } from '../../services/account/recoverableErrors';
+import { logUnlessRecoverable } from '../../services/recoverableErrors';
 import { useServices } from '../../state/services';
 import { useAsyncAction } from '../../state/useAsyncAction';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { logUnlessRecoverable } from '../../services/account/recoverableErrors';
+import { logUnlessRecoverable } from '../../services/recoverableErrors';
 import {
   useAccount,
   useIsAccountStale,

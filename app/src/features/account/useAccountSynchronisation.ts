@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { logUnlessRecoverable } from '../../services/account/recoverableErrors';
 import { addForegroundListener } from '../../services/addForegroundListener';
+import { logUnlessRecoverable } from '../../services/recoverableErrors';
 import { useSession } from '../../state/account';
 import { useServices } from '../../state/services';
 

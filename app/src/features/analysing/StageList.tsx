@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Track } from '../../repositories/track';
 import type { AnalysisRun } from '../../services/comparisons/analysisRuns';
-import { ActiveStageRow, InactiveStageRow } from './StageRows';
+import { ActiveStageRow, InactiveStageRow } from '../progress/StageRows';
 import { describeStageResult, listStages, STAGE_DETAILS } from './stages';
 
 interface StageListProps {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
-import type { Side } from '../../services/listening/sides';
+import type { Side } from '../../services/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { SPACING, useIsSmallScreen } from '../../theme';
-import { SideTabs } from '../results/SideTabs';
+import { SideTabs } from '../comparison/SideTabs';
 import { CheckForm } from './CheckForm';
 
 /** Checks either song of a comparison. */

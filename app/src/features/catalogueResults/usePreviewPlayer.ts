@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import type { SavedCheck } from '../../repositories/catalogueCheck';
-import type { RequestErrorCode } from '../../services/catalogue/requestErrors';
+import type { RequestErrorCode } from '../../services/requestErrors';
 import { useServices } from '../../state/services';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { usePlayback, type Playback } from '../playback/usePlayback';

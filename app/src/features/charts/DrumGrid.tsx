@@ -1,14 +1,12 @@
 import type { DrumPattern } from '@akin/engine';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { FactRow } from '../../components/FactRow';
+import { Playhead } from '../../components/Playhead';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
-import type { Pair } from '../../services/listening/sides';
+import type { Pair } from '../../services/sides';
 import { LINE_WIDTH, useColors, useIsSmallScreen } from '../../theme';
 import { MatchMark, type Presence } from './MatchMark';
 
@@ -75,9 +73,7 @@ function DrumLane({
   const colors = useColors();
   const markSize = useIsSmallScreen() ? 8 : 10;
   const { width, onLayout } = useLayoutWidth();
-  const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (playhead?.value ?? 0) * width }],
-  }));
+  const playheadX = useDerivedValue(() => (playhead?.value ?? 0) * width);
   const countStrokes = (presence: Presence): number =>
     strokes.filter(stroke => stroke === presence).length;
 
@@ -103,15 +99,7 @@ function DrumLane({
           )}
         </View>
       ))}
-      {playhead && (
-        <Animated.View
-          style={[
-            styles.playhead,
-            { backgroundColor: colors.foreground },
-            playheadStyle,
-          ]}
-        />
-      )}
+      {playhead && <Playhead x={playheadX} />}
     </View>
   );
 }
@@ -121,10 +109,4 @@ const styles = StyleSheet.create({
   step: { flex: 1, alignItems: 'center' },
   rest: { width: 2, height: 2, borderRadius: 1 },
   beatRest: { width: LINE_WIDTH, height: 6 },
-  playhead: {
-    position: 'absolute',
-    left: 0,
-    width: LINE_WIDTH,
-    height: '100%',
-  },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { Side } from '../../services/listening/sides';
+import type { Side } from '../../services/sides';
 import { LINE_WIDTH, useColors } from '../../theme';
 
 /** The songs in which a note or drum stroke is heard. */

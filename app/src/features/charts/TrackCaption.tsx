@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { Side } from '../../services/listening/sides';
+import type { Side } from '../../services/sides';
 import { SPACING, type ColorName } from '../../theme';
 
 interface TrackCaptionProps {

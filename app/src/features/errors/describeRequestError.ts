@@ -1,5 +1,5 @@
 import { NEEDS_CONNECTION_TITLE } from '../../components/NeedsConnection';
-import type { RequestErrorCode } from '../../services/catalogue/requestErrors';
+import type { RequestErrorCode } from '../../services/requestErrors';
 import { describeError } from './describeError';
 
 /** `name` is the title of the track that the error is about. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '../../components/ListRow';
-import { DeleteComparisonSheet } from './DeleteComparisonSheet';
+import { DeleteComparisonSheet } from '../comparison/DeleteComparisonSheet';
 
 export function DamagedComparisonRow({
   comparisonId,

@@ -12,6 +12,8 @@ import {
   useIsSmallScreen,
 } from '../../theme';
 
+const ROW_HEIGHT = 80;
+
 interface HistoryRowProps {
   readonly symbol: ReactNode;
   readonly title: string;
@@ -120,8 +122,6 @@ export function PlaceholderRow(): ReactElement {
     </View>
   );
 }
-
-const ROW_HEIGHT = 80;
 
 const styles = StyleSheet.create({
   symbol: {

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { SIDES } from '../../services/listening/sides';
+import { SIDES } from '../../services/sides';
 import { useIdentification } from '../../state/catalogue';
 import type { FinishedComparison } from '../../state/comparisons';
 import { useServices } from '../../state/services';

@@ -6,9 +6,9 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { DragArea } from '../../components/DragArea';
 import { Text } from '../../components/Text';
 import { LINE_WIDTH, MIN_TOUCH_SIZE, SPACING, useColors } from '../../theme';
-import { DragArea } from './DragArea';
 import type { PlayerProps } from './usePassagePlayer';
 
 const THUMB_WIDTH = 14;

@@ -9,7 +9,7 @@ import Animated, {
 import { formatAccidentals, Notation } from '../../components/Notation';
 import { Text } from '../../components/Text';
 import { getDurationMs } from '../../services/listening/excerpts';
-import { createPair, SIDES } from '../../services/listening/sides';
+import { createPair, SIDES } from '../../services/sides';
 import { LINE_WIDTH, SPACING, useColors, useIsSmallScreen } from '../../theme';
 import { MatchLegend } from '../charts/MatchMark';
 import { positionItems } from './chartScale';

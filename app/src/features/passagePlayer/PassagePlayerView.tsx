@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { listAudibleSides } from '../../services/listening/mixSettings';
 import type { PlayerFailure } from '../../services/listening/passagePlayer';
-import type { Pair } from '../../services/listening/sides';
+import type { Pair } from '../../services/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { SPACING, useIsSmallScreen } from '../../theme';
 import { describeError } from '../errors/describeError';

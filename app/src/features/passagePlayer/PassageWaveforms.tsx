@@ -8,21 +8,16 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { DragArea } from '../../components/DragArea';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
 import { getDurationMs } from '../../services/listening/excerpts';
 import { listAudibleSides } from '../../services/listening/mixSettings';
-import {
-  createPair,
-  SIDES,
-  type Pair,
-  type Side,
-} from '../../services/listening/sides';
+import { createPair, SIDES, type Pair, type Side } from '../../services/sides';
 import { SPACING, TIMING, useIsSmallScreen } from '../../theme';
 import { TrackCaption } from '../charts/TrackCaption';
 import { toChartFraction, toProgress } from './chartScale';
-import { DragArea } from './DragArea';
 import type { PlayerProps } from './usePassagePlayer';
 
 const MATCHED_SPANS = [{ start: toChartFraction(0), end: toChartFraction(1) }];

@@ -7,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { Playhead } from '../../components/Playhead';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { LINE_WIDTH, useColors } from '../../theme';
 import { toChartFraction } from './chartScale';
@@ -49,11 +50,9 @@ export function Timeline({
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: spanX - scrollX.value }],
   }));
-  const playheadStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: toChartFraction(progress.value) * (width - LINE_WIDTH) },
-    ],
-  }));
+  const playheadX = useDerivedValue(
+    () => toChartFraction(progress.value) * (width - LINE_WIDTH),
+  );
 
   return (
     <View
@@ -74,13 +73,7 @@ export function Timeline({
       >
         {width > 0 && renderContent(contentWidth, scrollX)}
       </Animated.View>
-      <Animated.View
-        style={[
-          styles.layer,
-          { width: LINE_WIDTH, backgroundColor: colors.foreground },
-          playheadStyle,
-        ]}
-      />
+      <Playhead x={playheadX} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 
 import type { Schedule } from '../../services/listening/mixer';
-import { SIDES, type Pair } from '../../services/listening/sides';
+import { SIDES, type Pair } from '../../services/sides';
 
 /** Returns the position of each side in the excerpt, from 0 to 1, animated along `schedule`. */
 export function usePlayheads(schedule: Schedule): Pair<SharedValue<number>> {

@@ -3,12 +3,12 @@ import {
   DashPathEffect,
   Line,
   Points,
-  Rect,
 } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { Playhead } from '../../components/Playhead';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { BAR_SPACING, BAR_WIDTH } from '../../components/Waveform';
 import { LINE_WIDTH, useColors } from '../../theme';
@@ -73,15 +73,9 @@ export function LiveWaveform({
             color={colors.foreground}
             strokeWidth={BAR_WIDTH}
           />
-          <Rect
-            x={cursorX}
-            y={0}
-            width={LINE_WIDTH}
-            height={height}
-            color={colors.foreground}
-          />
         </Canvas>
       )}
+      <Playhead x={cursorX} />
     </View>
   );
 }

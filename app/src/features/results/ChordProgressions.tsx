@@ -6,7 +6,7 @@ import { formatAccidentals, Notation } from '../../components/Notation';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import type { Side } from '../../services/listening/sides';
+import type { Side } from '../../services/sides';
 import { LINE_WIDTH, SPACING, useColors, useIsLargeText } from '../../theme';
 import { markSharedChanges } from './sharedChanges';
 

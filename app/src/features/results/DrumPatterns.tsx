@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { createPair, SIDES } from '../../services/listening/sides';
+import { createPair, SIDES } from '../../services/sides';
 import { SPACING } from '../../theme';
 import { DrumGrid } from '../charts/DrumGrid';
 import { MatchLegend } from '../charts/MatchMark';

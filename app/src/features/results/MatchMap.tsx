@@ -12,7 +12,7 @@ import {
 
 import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { Waveform } from '../../components/Waveform';
-import { createPair } from '../../services/listening/sides';
+import { createPair } from '../../services/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { SPACING, TIMING, useColors } from '../../theme';
 import { TrackCaption } from '../charts/TrackCaption';

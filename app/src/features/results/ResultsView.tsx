@@ -15,7 +15,7 @@ import type { FinishedComparison } from '../../state/comparisons';
 import { useServices } from '../../state/services';
 import { useAsyncAction } from '../../state/useAsyncAction';
 import { SPACING } from '../../theme';
-import { DeleteComparisonSheet } from '../home/DeleteComparisonSheet';
+import { DeleteComparisonSheet } from '../comparison/DeleteComparisonSheet';
 import { ChordProgressions } from './ChordProgressions';
 import { DimensionList } from './DimensionList';
 import { DrumPatterns } from './DrumPatterns';

@@ -10,7 +10,7 @@ import { PairTitle } from '../../components/PairTitle';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { MAX_TITLE_LENGTH } from '../../repositories/track';
-import { createPair, SIDES, type Pair } from '../../services/listening/sides';
+import { createPair, SIDES, type Pair } from '../../services/sides';
 import type { ComparisonWithTracks } from '../../state/comparisons';
 import { useServices } from '../../state/services';
 import { useAsyncAction } from '../../state/useAsyncAction';

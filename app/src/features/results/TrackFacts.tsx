@@ -6,14 +6,14 @@ import { FactRow } from '../../components/FactRow';
 import { formatAccidentals, Notation } from '../../components/Notation';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { SIDES } from '../../services/listening/sides';
+import { SIDES } from '../../services/sides';
 import { SPACING, TYPOGRAPHY } from '../../theme';
 import {
   describeInstruments,
   describeKey,
   describeProduction,
   describeTempo,
-} from './trackDescriptions';
+} from '../comparison/trackDescriptions';
 
 /** Screen width, at the default text size, that two columns of keys need. */
 const MIN_TWO_COLUMN_WIDTH = 360;

@@ -2,7 +2,7 @@ import type { ComparisonResult } from '@akin/engine';
 
 import type { WaveformSpan } from '../../components/Waveform';
 import { getPassageSpans } from '../../services/listening/excerpts';
-import { createPair, type Pair } from '../../services/listening/sides';
+import { createPair, type Pair } from '../../services/sides';
 
 /** Joins a span of A at the top to a span of B at the bottom. Both are fractions of the width. */
 export type Ribbon = Pair<WaveformSpan>;

@@ -11,12 +11,12 @@ import { PlayButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
-import type { Side } from '../../services/listening/sides';
+import type { Side } from '../../services/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { PAGE_MARGIN, SPACING } from '../../theme';
+import { SideTabs } from '../comparison/SideTabs';
+import { describeTempo } from '../comparison/trackDescriptions';
 import { useTrackPlayback } from '../playback/useTrackPlayback';
-import { SideTabs } from '../results/SideTabs';
-import { describeTempo } from '../results/trackDescriptions';
 import { ChordChart } from './ChordChart';
 
 export function SongChordsView({

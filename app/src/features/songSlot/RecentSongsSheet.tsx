@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -6,9 +6,8 @@ import { formatListDate } from '../../components/formatDate';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Spinner';
-import type { Track } from '../../repositories/track';
-import { logError } from '../../services/errors';
 import { useServices } from '../../state/services';
+import { useAsyncValue } from '../../state/useAsyncValue';
 import { describeTrack } from './slotLabels';
 
 interface RecentSongListProps {
@@ -39,16 +38,11 @@ export function RecentSongsSheet({
 
 function RecentSongList({ onChoose }: RecentSongListProps): ReactElement {
   const { trackService } = useServices();
-  const [tracks, setTracks] = useState<readonly Track[]>();
+  const { value: tracks = [], isLoading } = useAsyncValue(
+    trackService.listRecentTracks,
+  );
 
-  useEffect(() => {
-    trackService.listRecentTracks().then(setTracks, error => {
-      logError(error);
-      setTracks([]);
-    });
-  }, [trackService]);
-
-  if (!tracks) {
+  if (isLoading) {
     return <Spinner />;
   }
   if (tracks.length === 0) {

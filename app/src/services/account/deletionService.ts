@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { AccountApi } from '../../api/accountApi';
 import { isApiError } from '../../api/apiError';
 import { createObservableValue, type Observable } from '../observableValue';
-import { logUnlessRecoverable } from './recoverableErrors';
+import { logUnlessRecoverable } from '../recoverableErrors';
 import type { SessionService } from './sessionService';
 
 /** `phone_only` means that there was no valid session with which to delete an account. */

@@ -2,7 +2,7 @@ import type { ProductId, PurchaseFailureReason } from '@akin/protocol';
 
 import { ApiError } from '../../api/apiError';
 import { BillingError } from '../capabilities/billing';
-import { logUnlessRecoverable } from './recoverableErrors';
+import { logUnlessRecoverable } from '../recoverableErrors';
 
 /** The running or latest purchase or restore. */
 export interface PurchaseActivity {

@@ -3,12 +3,12 @@ import type { ProductId } from '@akin/protocol';
 import type { AccountApi } from '../../api/accountApi';
 import type { Billing, Receipt } from '../capabilities/billing';
 import { createObservableValue, type Observable } from '../observableValue';
+import { logUnlessRecoverable } from '../recoverableErrors';
 import {
   classifyPurchaseError,
   type PurchaseActivity,
   type PurchaseStatus,
 } from './purchaseActivity';
-import { logUnlessRecoverable } from './recoverableErrors';
 import type { SessionService } from './sessionService';
 
 /** After these results a receipt may still grant later, so the store must keep it. */

@@ -9,7 +9,7 @@ import type {
 } from '../../repositories/sessionRepository';
 import { logError } from '../errors';
 import { createObservableValue, type Observable } from '../observableValue';
-import { logUnlessRecoverable } from './recoverableErrors';
+import { logUnlessRecoverable } from '../recoverableErrors';
 
 export type SessionState =
   | StoredSession

@@ -3,11 +3,11 @@ import {
   isAwaitingAudio,
   type SavedCheck,
 } from '../../repositories/catalogueCheck';
-import { logUnlessRecoverable } from '../account/recoverableErrors';
 import { createObservableValue, type Observable } from '../observableValue';
+import { logUnlessRecoverable } from '../recoverableErrors';
+import { classifyRequestError, type RequestErrorCode } from '../requestErrors';
 import { authoriseCheckRequest } from './authoriseCheckRequest';
 import type { CatalogueDependencies } from './catalogueDependencies';
-import { classifyRequestError, type RequestErrorCode } from './requestErrors';
 
 const POLL_INTERVAL_MS = 1000;
 

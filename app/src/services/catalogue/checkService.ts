@@ -6,8 +6,8 @@ import {
 } from '../../repositories/catalogueCheck';
 import { createRecordId } from '../../repositories/recordStore';
 import type { Track } from '../../repositories/track';
-import { logUnlessRecoverable } from '../account/recoverableErrors';
 import { AudioMissingError, logError } from '../errors';
+import { logUnlessRecoverable } from '../recoverableErrors';
 import { authoriseCheckRequest } from './authoriseCheckRequest';
 import type { CatalogueDependencies } from './catalogueDependencies';
 import type { CheckRunner } from './checkRunner';

@@ -1,6 +1,6 @@
 import type { Passage } from '@akin/engine';
 
-import { createPair, type Pair } from './sides';
+import { createPair, type Pair } from '../sides';
 
 /** Bounds the audio that the mixer holds, and keeps the notes of an excerpt wide enough to read. */
 const MAX_EXCERPT_DURATION_MS = 30_000;

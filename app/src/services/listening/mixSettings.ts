@@ -1,8 +1,8 @@
 import { clamp, type Passage } from '@akin/engine';
 
+import { createPair, SIDES, type Pair, type Side } from '../sides';
 import type { Clip } from './clip';
 import type { Voice } from './mixer';
-import { createPair, SIDES, type Pair, type Side } from './sides';
 
 /** −16 dBFS. */
 const TARGET_RMS_LEVEL = 0.16;

@@ -7,9 +7,9 @@ import type {
   WebAudioContext,
   WebAudioParam,
 } from '../capabilities/audioOutput';
+import type { Pair, Side } from '../sides';
 import type { Clip } from './clip';
 import { createSourceFactory } from './clipSources';
-import type { Pair, Side } from './sides';
 
 /** Exceeds one device buffer, by which the audio clock can jump while events are being scheduled. */
 const SCHEDULING_LEAD_SECONDS = 0.03;

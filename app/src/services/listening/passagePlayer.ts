@@ -2,6 +2,7 @@ import type { ErrorCode } from '../../repositories/comparison';
 import type { ListeningCapabilities } from '../capabilities/listeningCapabilities';
 import { classifyError } from '../errors';
 import { createObservableValue, type Observable } from '../observableValue';
+import type { Pair, Side } from '../sides';
 import type { Clip } from './clip';
 import type { Excerpt } from './excerpts';
 import type { Schedule } from './mixer';
@@ -11,7 +12,6 @@ import {
   listVoices,
   type MixSettings,
 } from './mixSettings';
-import type { Pair, Side } from './sides';
 import type { Playlist, SpanCache } from './spanCache';
 import { createStoppedSchedule, createTransport } from './transport';
 

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
 import type { Track } from '../../repositories/track';
+import { SIDES, type Pair, type Side } from '../sides';
 import type { TrackService } from '../tracks/trackService';
 import { cutBlocks, hasSpan, type AudioBlocks } from './audioBlocks';
 import { createClip, type Clip } from './clip';
 import { addMargins, type Excerpt } from './excerpts';
-import { SIDES, type Pair, type Side } from './sides';
 
 /** The playable content of one comparison. */
 export interface Playlist {

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { AudioSession } from '../capabilities/audioOutput';
 import type { ListeningCapabilities } from '../capabilities/listeningCapabilities';
 import { logError } from '../errors';
+import type { Pair } from '../sides';
 import { addInterruptionListener } from './interruptions';
 import {
   createMixer,
@@ -11,7 +12,6 @@ import {
   type Schedule,
   type Voice,
 } from './mixer';
-import type { Pair } from './sides';
 
 interface TransportListener {
   /** Reports each start, stop and seek. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Tabs } from '../../components/Tabs';
-import { SIDES, type Side } from '../../services/listening/sides';
+import { SIDES, type Side } from '../../services/sides';
 
 const OPTIONS = SIDES.map(side => ({ value: side, label: `Song ${side}` }));
 

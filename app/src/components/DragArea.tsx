@@ -8,7 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import { useLayoutWidth } from '../../components/useLayoutWidth';
+import { useLayoutWidth } from './useLayoutWidth';
 
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

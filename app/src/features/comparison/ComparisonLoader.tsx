@@ -10,7 +10,7 @@ import {
   useFinishedComparison,
   type FinishedComparison,
 } from '../../state/comparisons';
-import { DeleteComparisonSheet } from '../home/DeleteComparisonSheet';
+import { DeleteComparisonSheet } from './DeleteComparisonSheet';
 
 interface ComparisonLoaderProps {
   readonly comparisonId: string;

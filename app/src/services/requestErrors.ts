@@ -1,6 +1,6 @@
-import { isApiError } from '../../api/apiError';
-import type { ErrorCode } from '../../repositories/comparison';
-import { classifyError } from '../errors';
+import { isApiError } from '../api/apiError';
+import type { ErrorCode } from '../repositories/comparison';
+import { classifyError } from './errors';
 
 const API_ERROR_CODES = [
   'no_connection',
