@@ -5,7 +5,9 @@ import { createAnalysisPool } from '@akin/server/src/catalogue/analysisPool';
 import { openCatalogueDatabase } from '@akin/server/src/catalogue/database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '@akin/server/src/catalogue/database/schema';
 import { importSongs } from '@akin/server/src/catalogue/import/importSongs';
+import { mergePendingPostings } from '@akin/server/src/catalogue/import/mergePendingPostings';
 import { listSongSources } from '@akin/server/src/catalogue/import/songSources';
+import { shardCatalogue } from '@akin/server/src/catalogue/sharding/shardCatalogue';
 
 export const EXAMPLE_A_PATH = path.join(
   __dirname,
@@ -35,12 +37,28 @@ export async function createEmptyCatalogue(serverUrl?: string) {
   return { url, database };
 }
 
+/** Without `SHARD_DATABASE_URL`, both shards are on the server at `DATABASE_URL`. */
+export async function createShardedCatalogue() {
+  const shards = [
+    await createEmptyCatalogue(),
+    await createEmptyCatalogue(process.env.SHARD_DATABASE_URL),
+  ];
+  const { database } = await createEmptyCatalogue();
+  await shardCatalogue(
+    database,
+    shards.map(({ url }) => url),
+  );
+  return { database, shards };
+}
+
 /** Imports a directory or a CSV file, and returns the outcome for each song. */
 export async function importFrom(
   database: CatalogueDatabase,
   inputPath: string,
 ) {
-  return Promise.all(
+  const outcomes = await Promise.all(
     importSongs(database, analysisPool, await listSongSources(inputPath)),
   );
+  await mergePendingPostings(database);
+  return outcomes;
 }

@@ -2,6 +2,7 @@ import type { AnalysisContext } from '../inference/analysisContext';
 import {
   listPeaks,
   PEAK_BIN_COUNT,
+  PEAK_BLOCK_FRAME_COUNT,
   PEAKS_PER_BLOCK,
   type Peak,
   type PeakFeatures,
@@ -15,11 +16,10 @@ const PEAK_BYTES = 5;
 const BIN_OFFSET = 2;
 const STRENGTH_OFFSET = 4;
 
-/** About 15 s of audio, which bounds the hashes that one request can look up. */
-const MAX_PEAK_COUNT = 320;
-const EXCERPT_COUNT = 4;
-
-export const MAX_FINGERPRINT_BYTES = HEADER_BYTES + MAX_PEAK_COUNT * PEAK_BYTES;
+/** Excerpts last about 2 s, and several fall within any 30 s of a song. */
+const EXCERPT_COUNT = 56;
+const EXCERPT_PEAK_COUNT = 40;
+const MAX_PEAK_COUNT = EXCERPT_COUNT * EXCERPT_PEAK_COUNT;
 
 export class FingerprintFormatError extends Error {
   constructor(message: string) {
@@ -80,14 +80,13 @@ function selectExcerpts(peaks: readonly Peak[]): readonly Peak[] {
   if (peaks.length <= MAX_PEAK_COUNT) {
     return peaks;
   }
-  const excerptPeakCount = MAX_PEAK_COUNT / EXCERPT_COUNT;
   return Array.from({ length: EXCERPT_COUNT }, (_, index) => {
     const centreIndex = Math.floor(
       ((index + 0.5) * peaks.length) / EXCERPT_COUNT,
     );
     return peaks.slice(
-      centreIndex - excerptPeakCount / 2,
-      centreIndex + excerptPeakCount / 2,
+      centreIndex - EXCERPT_PEAK_COUNT / 2,
+      centreIndex + EXCERPT_PEAK_COUNT / 2,
     );
   }).flat();
 }
@@ -102,6 +101,16 @@ function validatePeaks(peaks: readonly Peak[]): void {
     if (index > 0 && frame < peaks[index - 1].frame) {
       throw new FingerprintFormatError(
         `The frame of peak ${index} must be at least ${peaks[index - 1].frame}, received ${frame}`,
+      );
+    }
+    // Pairing denser peaks would take quadratic time.
+    const blockStartFrame = frame - (frame % PEAK_BLOCK_FRAME_COUNT);
+    if (
+      index >= PEAKS_PER_BLOCK &&
+      peaks[index - PEAKS_PER_BLOCK].frame >= blockStartFrame
+    ) {
+      throw new FingerprintFormatError(
+        `The block at frame ${blockStartFrame} must have at most ${PEAKS_PER_BLOCK} peaks`,
       );
     }
   });

@@ -5,8 +5,13 @@ import { TIME_INDEX_DURATION_MS, type Landmark } from './landmarks';
  * ten times rarer. Extrapolated, 12 peaks name a wrong one of 14 million songs in under 0.1% of queries.
  */
 const MIN_MATCH_COUNT = 12;
-/** A match must span this fraction of the query, so that a song is not named after a sample in it. */
-const MIN_COVERAGE = 0.3;
+/**
+ * So that a song is not named after a sample in it, a match must span a fraction of the query,
+ * or else most of the recording, which is then an excerpt of the query and longer than a sample.
+ */
+const MIN_QUERY_COVERAGE = 0.3;
+const MIN_RECORDING_COVERAGE = 2 / 3;
+const MIN_EXCERPT_SPAN_MS = 20_000;
 /** Time offsets that differ by no more than this many steps count as one alignment. */
 const OFFSET_TOLERANCE = 2;
 
@@ -22,7 +27,9 @@ interface AlignmentScore {
   /** Distinct peaks of the query that the recording has at one time offset. */
   readonly matchCount: number;
   /** Fraction of the query between the first and the last of them. */
-  readonly coverage: number;
+  readonly queryCoverage: number;
+  /** Time between the first and the last of them. */
+  readonly spanMs: number;
   /** Time in the recording of the middle one. */
   readonly timeMs: number;
 }
@@ -37,16 +44,17 @@ interface Hit {
   readonly offset: number;
 }
 
-/** Returns the recording that `query` was taken from, or null. `postings` are those of the query's hashes. */
-export function identifyRecording<RecordingId>(
-  query: readonly Landmark[],
-  postings: readonly Posting<RecordingId>[],
-): RecordingMatch<RecordingId> | null {
+/** True if the query and the matched recording are the same audio, or one is an excerpt of the other. */
+export function isSameRecording(
+  { matchCount, queryCoverage, spanMs }: AlignmentScore,
+  recordingDurationMs: number,
+): boolean {
+  const isExcerptOfQuery =
+    spanMs >=
+    Math.max(MIN_EXCERPT_SPAN_MS, MIN_RECORDING_COVERAGE * recordingDurationMs);
   return (
-    rankRecordings(query, postings).find(
-      ({ matchCount, coverage }) =>
-        matchCount >= MIN_MATCH_COUNT && coverage >= MIN_COVERAGE,
-    ) ?? null
+    matchCount >= MIN_MATCH_COUNT &&
+    (queryCoverage >= MIN_QUERY_COVERAGE || isExcerptOfQuery)
   );
 }
 
@@ -114,12 +122,15 @@ function scoreAlignment(
     (left, right) => left.landmarkIndex - right.landmarkIndex,
   );
   const peaks = new Set(sorted.flatMap(hit => query[hit.landmarkIndex].peaks));
+  const firstIndex = sorted[0].landmarkIndex;
+  const lastIndex = sorted[sorted.length - 1].landmarkIndex;
   const middle = sorted[Math.floor(sorted.length / 2)];
   return {
     matchCount: peaks.size,
-    coverage:
-      (sorted[sorted.length - 1].landmarkIndex - sorted[0].landmarkIndex) /
-      query.length,
+    queryCoverage: (lastIndex - firstIndex) / query.length,
+    spanMs:
+      (query[lastIndex].timeIndex - query[firstIndex].timeIndex) *
+      TIME_INDEX_DURATION_MS,
     timeMs:
       (query[middle.landmarkIndex].timeIndex + middle.offset) *
       TIME_INDEX_DURATION_MS,

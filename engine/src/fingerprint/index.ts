@@ -2,10 +2,9 @@ export {
   createFingerprint,
   decodeFingerprint,
   FingerprintFormatError,
-  MAX_FINGERPRINT_BYTES,
 } from './fingerprint';
 export {
-  identifyRecording,
+  isSameRecording,
   rankRecordings,
   type Posting,
   type RecordingMatch,

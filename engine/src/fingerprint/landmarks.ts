@@ -33,7 +33,9 @@ const DELAY_STEP_COUNT = 10;
 
 const INDEX_TARGET_COUNT = 2;
 /** Noise reorders the peaks by strength, so a query tries more targets than the index holds. */
-const QUERY_TARGET_COUNT = 7;
+const MAX_QUERY_TARGET_COUNT = 7;
+/** Bounds the lookups of one query. A longer query has more anchors, and so needs fewer targets. */
+const MAX_QUERY_TRIPLET_COUNT = 6720;
 /** A query also tries the delay steps that an error of one frame would give. */
 const QUERY_DELAY_ERRORS = [-1, 1];
 
@@ -48,9 +50,16 @@ export async function extractIndexLandmarks(
   );
 }
 
-/** Returns the landmarks to look up for `peaks`, about 55 per peak. Both are in order of time. */
+/** Returns the landmarks to look up for `peaks`. Both are in order of time. */
 export function listQueryLandmarks(peaks: readonly Peak[]): Landmark[] {
-  return listTriplets(peaks, QUERY_TARGET_COUNT).flatMap(triplet =>
+  let targetCount = MAX_QUERY_TARGET_COUNT;
+  while (
+    (peaks.length * targetCount * (targetCount - 1)) / 2 >
+    MAX_QUERY_TRIPLET_COUNT
+  ) {
+    targetCount--;
+  }
+  return listTriplets(peaks, targetCount).flatMap(triplet =>
     hashTriplet(triplet, QUERY_DELAY_ERRORS),
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '@akin/engine';
 import { createNodeInferenceRuntime, decodeAudioFile } from '@akin/engine-node';
 import {
+  createFingerprint,
   extractIndexLandmarks,
   type Landmark,
 } from '@akin/engine/src/fingerprint';
@@ -30,6 +31,13 @@ export interface SearchKeys {
   readonly landmarks: readonly Landmark[];
 }
 
+export interface IndexEntry extends SearchKeys {
+  readonly durationMs: number;
+  /** Encoded `CompactFeatures`. */
+  readonly features: Uint8Array;
+  readonly fingerprint: Uint8Array;
+}
+
 const context = createAnalysisContext({
   runtime: createNodeInferenceRuntime(),
 });
@@ -46,10 +54,12 @@ export async function createSearchKeys({
 
 export async function createIndexEntry(
   features: TrackFeatures,
-): Promise<SearchKeys & { features: Uint8Array }> {
+): Promise<IndexEntry> {
   return {
     ...(await createSearchKeys(features)),
+    durationMs: features.durationMs,
     features: encodeFeatures(toCompactFeatures(features)),
+    fingerprint: await createFingerprint(features.sharedAudio, context),
   };
 }
 

@@ -3,15 +3,20 @@ import path from 'node:path';
 
 import { compareFeatures, extractFeatures, SAMPLE_RATE_HZ } from '@akin/engine';
 import { decodeAudioFile, probeAudioFile } from '@akin/engine-node';
-import { createFingerprint } from '@akin/engine/src/fingerprint';
+import {
+  createFingerprint,
+  extractIndexLandmarks,
+} from '@akin/engine/src/fingerprint';
+import { extractSharedAudio } from '@akin/engine/src/sharedAudio';
 
 import {
   createTemporaryDirectory,
   writeAudioFile,
 } from '../../../../test/audio/audioFiles';
+import { concatenateAudio } from '../../../../test/audio/editing';
 import {
   context,
-  extractTestFeatures,
+  prepareTestSignal,
   runtime,
 } from '../../../../test/audio/engine';
 import { createNoise } from '../../../../test/audio/synthesis';
@@ -28,7 +33,9 @@ import {
   importFrom,
 } from '../../../../test/server/sampleCatalogue';
 import type { TestUser } from '../../../../test/server/testServer';
+import { insertPendingPostings } from '../database/pendingPostings';
 import type { CatalogueDatabase } from '../database/schema';
+import { mergePendingPostings } from '../import/mergePendingPostings';
 import { createPostgresCatalogue } from '../postgresCatalogue';
 
 const directory = createTemporaryDirectory();
@@ -47,10 +54,6 @@ async function readSamples(
   );
 }
 
-function joinSamples(...parts: Float32Array[]) {
-  return Float32Array.from(parts.flatMap(part => [...part]));
-}
-
 async function compareFiles(...filePaths: string[]) {
   const [featuresA, featuresB] = await Promise.all(
     filePaths.map(async filePath =>
@@ -60,10 +63,14 @@ async function compareFiles(...filePaths: string[]) {
   return compareFeatures(featuresA, featuresB, { runtime, coverCheck: true });
 }
 
+async function extractPeaks(samples: Float32Array) {
+  return extractSharedAudio(await prepareTestSignal(samples), context);
+}
+
 async function identifySamples(samples: Float32Array) {
-  const { sharedAudio, durationMs } = await extractTestFeatures(samples);
+  const durationMs = Math.round((1000 * samples.length) / SAMPLE_RATE_HZ);
   const fingerprint = Buffer.from(
-    await createFingerprint(sharedAudio, context),
+    await createFingerprint(await extractPeaks(samples), context),
   ).toString('base64');
   return (
     await server.sendRequest('POST', '/identify', { fingerprint, durationMs })
@@ -74,7 +81,7 @@ beforeAll(async () => {
   ({ database } = await createEmptyCatalogue());
   writeAudioFile(
     path.join(directory, 'medley.wav'),
-    joinSamples(
+    concatenateAudio(
       await readSamples(getSamplePath('hungarian-dance-5.mp3')),
       await readSamples(getSamplePath('vibe-ace.mp3')),
     ),
@@ -132,7 +139,7 @@ describe('a check of a song with a 4-second sample from late in a catalogue song
     const hostPath = getSamplePath('feel-stripped.mp3');
     writeAudioFile(
       queryPath,
-      joinSamples(
+      concatenateAudio(
         await readSamples(hostPath, 0, 8),
         await readSamples(getSamplePath('vibe-ace.mp3'), 28, 32),
         await readSamples(hostPath, 8, 16),
@@ -200,6 +207,30 @@ describe('naming', () => {
         excerpt.map((sample, index) => sample + noise[index]),
       ),
     ).toMatchObject({ title: 'Bad Side' });
+  });
+
+  it('identifies a long song of which the catalogue holds an excerpt', async () => {
+    const otherSamples = await readSamples(getSamplePath('feel-stripped.mp3'));
+    const excerpt = await readSamples(getSamplePath('bad-side.mp3'));
+
+    expect(
+      await identifySamples(
+        concatenateAudio(otherSamples, excerpt, otherSamples, otherSamples),
+      ),
+    ).toMatchObject({ title: 'Bad Side' });
+  });
+
+  it('identifies a song although a deleted song matches better', async () => {
+    const excerpt = await readSamples(getSamplePath('vibe-ace.mp3'), 3, 15);
+    const landmarks = await extractIndexLandmarks(
+      await extractPeaks(excerpt),
+      context,
+    );
+    const deletedSongId = 1000;
+    await insertPendingPostings(database, deletedSongId, landmarks);
+    await mergePendingPostings(database);
+
+    expect(await identifySamples(excerpt)).toMatchObject({ title: 'Medley' });
   });
 
   it('does not identify another performance of a catalogue song', async () => {

@@ -1,4 +1,5 @@
 import { FEATURE_VERSION } from '@akin/engine';
+import { sql } from 'kysely';
 
 import type { CatalogueDatabase, CatalogueState } from './schema';
 
@@ -10,25 +11,29 @@ export async function getCatalogueState(
     .selectFrom('catalogueState')
     .selectAll()
     .executeTakeFirstOrThrow();
-  if (
-    state.featureVersion !== null &&
-    state.featureVersion !== FEATURE_VERSION
-  ) {
-    throw new Error(
-      `The catalogue has feature version ${state.featureVersion} and the engine ${FEATURE_VERSION}. Import the songs into a new database and set CATALOGUE_DATABASE_URL.`,
-    );
-  }
+  validateFeatureVersion(state);
   return state;
 }
 
-/** Excludes other writers until `transaction` ends. */
-export async function lockCatalogueState(
+/** Excludes other writers until `transaction` ends, so it belongs at the end. */
+export async function incrementSongCount(
   transaction: CatalogueDatabase,
-): Promise<CatalogueState> {
+): Promise<void> {
   await transaction
-    .selectFrom('catalogueState')
-    .selectAll()
-    .forUpdate()
-    .execute();
-  return getCatalogueState(transaction);
+    .updateTable('catalogueState')
+    .set({
+      songCount: sql`song_count + 1`,
+      featureVersion: sql`coalesce(feature_version, ${FEATURE_VERSION})`,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .then(validateFeatureVersion);
+}
+
+function validateFeatureVersion({ featureVersion }: CatalogueState): void {
+  if (featureVersion !== null && featureVersion !== FEATURE_VERSION) {
+    throw new Error(
+      `The catalogue has feature version ${featureVersion} and the engine ${FEATURE_VERSION}. Import the songs into a new database and set CATALOGUE_DATABASE_URL.`,
+    );
+  }
 }

@@ -13,28 +13,17 @@ export const POSTING_BYTES = 7;
 const SONG_ID_OFFSET = 1;
 const TIME_INDEX_OFFSET = 5;
 const TOP_BYTE_SHIFT = 24;
+/** Encodes the columns `hash`, `song_id` and `time_index`. */
+export const ENCODED_POSTING = sql`substring(int4send(hash) for 1) || int4send(song_id) || int2send(time_index)`;
 
 /** A list stops growing at this size and is then ignored: so frequent a hash identifies nothing. */
 const MAX_LIST_BYTES = 4096 * POSTING_BYTES;
 
-/** Small, because `array_position` searches linearly. */
-const BUCKETS_PER_WRITE = 250;
 /** The batches of a lookup run concurrently. */
 const BUCKETS_PER_READ = 2500;
 
-type IndexLandmark = Pick<Landmark, 'hash' | 'timeIndex'>;
+export type IndexLandmark = Pick<Landmark, 'hash' | 'timeIndex'>;
 type ListHeader = [bucket: number, byteCount: number];
-
-export function encodePosting(
-  songId: number,
-  { hash, timeIndex }: IndexLandmark,
-): Buffer {
-  const bytes = Buffer.allocUnsafe(POSTING_BYTES);
-  bytes.writeInt8(hash >> TOP_BYTE_SHIFT);
-  bytes.writeInt32BE(songId, SONG_ID_OFFSET);
-  bytes.writeUInt16BE(timeIndex, TIME_INDEX_OFFSET);
-  return bytes;
-}
 
 async function groupByBucket(
   database: CatalogueDatabase,
@@ -52,39 +41,6 @@ async function groupByBucket(
     }
   }
   return groups;
-}
-
-/** `transaction` must hold the lock of `lockCatalogueState`. */
-export async function appendPostings(
-  transaction: CatalogueDatabase,
-  songId: number,
-  landmarks: readonly IndexLandmark[],
-): Promise<void> {
-  for (const batch of chunk(
-    [...(await groupByBucket(transaction, landmarks))],
-    BUCKETS_PER_WRITE,
-  )) {
-    const postings = batch.map(([, group]) =>
-      Buffer.concat(group.map(landmark => encodePosting(songId, landmark))),
-    );
-    const buckets = sql`${batch.map(([bucket]) => bucket)}::integer[]`;
-    const additions = sql`${postings}::bytea[]`;
-    // Foreign tables do not support `on conflict do update`.
-    await sql`
-      with updated as (
-        update posting_lists
-        set postings = substring(
-          postings || (${additions})[array_position(${buckets}, bucket)]
-          for ${MAX_LIST_BYTES}
-        )
-        where bucket = any(${buckets})
-        returning bucket
-      )
-      insert into posting_lists
-      select * from unnest(${buckets}, ${additions}) as additions (bucket, postings)
-      where bucket not in (select bucket from updated)
-    `.execute(transaction);
-  }
 }
 
 /** Returns the postings of every song for the hashes of `landmarks`. */

@@ -1,6 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 
-/** One row. Locking it serialises the writes of concurrent imports. */
+/** One row. */
 export interface CatalogueState {
   songCount: number;
   /** The engine's `FEATURE_VERSION` at import. Null until the first song. */
@@ -15,12 +15,17 @@ interface SongsTable {
   sha256: Buffer;
   title: string;
   artist: string;
+  /** Of the title and artist in lower case. */
+  nameHash: Buffer;
+  durationMs: number;
 }
 
 interface SongContentsTable {
   songId: number;
   /** Encoded `CompactFeatures`. */
   features: Uint8Array;
+  /** Recognises another encoding of the song during an import. */
+  fingerprint: Uint8Array;
   /** The whole song, from `encodePreviewAudio`. */
   audio: Uint8Array;
 }
@@ -35,10 +40,19 @@ interface PostingListsTable {
   postings: Buffer;
 }
 
+/** The landmarks of one song in one slice, until they are merged into the posting lists. */
+interface PendingPostingsTable {
+  sliceIndex: number;
+  songId: number;
+  hashes: number[];
+  timeIndices: number[];
+}
+
 /** The last three tables have no foreign keys, because they can be sharded. */
 export interface CatalogueSchema {
   catalogueState: CatalogueState;
   songs: SongsTable;
+  pendingPostings: PendingPostingsTable;
   songContents: SongContentsTable;
   songEmbeddings: SongEmbeddingsTable;
   postingLists: PostingListsTable;

@@ -8,6 +8,7 @@ export type SongName = Pick<Song, 'title' | 'artist'>;
 
 export interface StoredSong extends Song {
   readonly id: number;
+  readonly durationMs: number;
 }
 
 export async function findSongId(
@@ -33,6 +34,7 @@ export async function getSongs(
       'id',
       'title',
       'artist',
+      'durationMs',
       sql<string>`encode(sha256, 'hex')`.as('externalId'),
     ])
     .where('id', '=', sql<number>`any(${songIds})`)
@@ -40,17 +42,17 @@ export async function getSongs(
     .execute();
 }
 
-/** Returns encoded `CompactFeatures`. */
-export async function readFeatures(
+export async function readSongContent(
   database: CatalogueDatabase,
   songId: number,
+  columnName: 'features' | 'fingerprint',
 ): Promise<Uint8Array> {
-  const { features } = await database
+  const contents = await database
     .selectFrom('songContents')
-    .select('features')
+    .select(columnName)
     .where('songId', '=', songId)
     .executeTakeFirstOrThrow();
-  return features;
+  return contents[columnName];
 }
 
 export async function readPreview(

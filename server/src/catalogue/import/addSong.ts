@@ -1,66 +1,90 @@
-import { FEATURE_VERSION } from '@akin/engine';
+import {
+  decodeFingerprint,
+  isSameRecording,
+  rankRecordings,
+} from '@akin/engine/src/fingerprint';
 import { sql } from 'kysely';
 
-import type { SearchKeys } from '../analysisTasks';
-import { lockCatalogueState } from '../database/catalogueState';
+import { hashText } from '../../hashing';
+import type { IndexEntry } from '../analysisTasks';
+import { incrementSongCount } from '../database/catalogueState';
 import { insertEmbeddings } from '../database/embeddings';
-import { appendPostings } from '../database/postingLists';
+import { insertPendingPostings } from '../database/pendingPostings';
 import type { CatalogueDatabase } from '../database/schema';
-import { findSongId, type SongName } from '../database/songs';
-import { identifySong } from '../search/identifySong';
+import { readSongContent, type SongName } from '../database/songs';
 
-export interface NewSong extends SongName, SearchKeys {
+/** Encodings of a recording differ by the silence at their ends. A larger difference makes an edit. */
+const DUPLICATE_DURATION_TOLERANCE_MS = 5000;
+
+export interface NewSong extends SongName, IndexEntry {
   readonly sha256: Buffer;
-  readonly features: Uint8Array;
   readonly audio: Uint8Array;
 }
 
-/** Stores and indexes a song in one transaction. Returns false for a duplicate. */
+/**
+ * Stores a song in one transaction, and returns false for a duplicate. Any number of
+ * calls can run at once. Fingerprints find the song after `mergePendingPostings`.
+ */
 export function addSong(
   database: CatalogueDatabase,
   song: NewSong,
 ): Promise<boolean> {
-  const { sha256, title, artist, features, audio } = song;
+  const { sha256, title, artist, durationMs, features, fingerprint, audio } =
+    song;
+  const nameHash = hashText(`${title}\n${artist}`.toLowerCase());
   return database.transaction().execute(async transaction => {
-    const { songCount } = await lockCatalogueState(transaction);
-    if (await isDuplicate(transaction, song)) {
+    // Songs with one name take turns, so that each sees the earlier ones.
+    await sql`select pg_advisory_xact_lock(${nameHash.readBigInt64BE()})`.execute(
+      transaction,
+    );
+    if (await hasOtherEncoding(transaction, nameHash, song)) {
       return false;
     }
-    const { songId } = await transaction
+    const insertedSong = await transaction
       .insertInto('songs')
-      .values({ sha256, title, artist })
+      .values({ sha256, title, artist, nameHash, durationMs })
+      .onConflict(conflict => conflict.column('sha256').doNothing())
       .returning('id as songId')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!insertedSong) {
+      return false;
+    }
+    const { songId } = insertedSong;
     await transaction
       .insertInto('songContents')
-      .values({ songId, features, audio })
+      .values({ songId, features, fingerprint, audio })
       .execute();
     await insertEmbeddings(transaction, songId, song.embeddings);
-    await appendPostings(transaction, songId, song.landmarks);
-    await transaction
-      .updateTable('catalogueState')
-      .set({ songCount: songCount + 1, featureVersion: FEATURE_VERSION })
-      .execute();
+    await insertPendingPostings(transaction, songId, song.landmarks);
+    await incrementSongCount(transaction);
     return true;
   });
 }
 
-/** True for a stored file, and for another encoding of a stored recording with the same name. */
-async function isDuplicate(
+/** Compares fingerprints directly, because the posting lists lack the songs of a running import. */
+async function hasOtherEncoding(
   database: CatalogueDatabase,
-  { sha256, title, artist, landmarks }: NewSong,
+  nameHash: Buffer,
+  { durationMs, landmarks }: NewSong,
 ): Promise<boolean> {
-  if ((await findSongId(database, sha256)) !== null) {
-    return true;
-  }
-  const sameNameSongs = await database
+  const candidates = await database
     .selectFrom('songs')
     .select('id')
+    .where('nameHash', '=', nameHash)
     .where(
-      sql<boolean>`lower(title) = lower(${title}) and lower(artist) = lower(${artist})`,
+      sql`abs(duration_ms - ${durationMs})`,
+      '<=',
+      DUPLICATE_DURATION_TOLERANCE_MS,
     )
     .execute();
-  const recording =
-    sameNameSongs.length > 0 ? await identifySong(database, landmarks) : null;
-  return sameNameSongs.some(({ id }) => id === recording?.id);
+  for (const { id } of candidates) {
+    const matches = rankRecordings(
+      decodeFingerprint(await readSongContent(database, id, 'fingerprint')),
+      landmarks.map(landmark => ({ ...landmark, recordingId: null })),
+    );
+    if (matches.some(match => isSameRecording(match, durationMs))) {
+      return true;
+    }
+  }
+  return false;
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { pipeline } from 'node:stream/promises';
 
@@ -11,6 +11,7 @@ import type { CatalogueDatabase } from '../database/schema';
 import { findSongId } from '../database/songs';
 import { encodePreviewAudio } from '../previewAudio';
 import { addSong, type NewSong } from './addSong';
+import { WRITE_CONCURRENCY } from './mergePendingPostings';
 import { getSongName, type SongSource } from './songSources';
 
 type ImportOutcome =
@@ -39,6 +40,7 @@ function throwSourceError(cause: Error): never {
 /**
  * Starts importing `sources` and returns one promise for each. Every song is committed
  * separately and stored files are skipped, so repeating an interrupted import resumes it.
+ * Call `mergePendingPostings` afterwards.
  */
 export function importSongs(
   database: CatalogueDatabase,
@@ -46,8 +48,7 @@ export function importSongs(
   sources: readonly SongSource[],
 ): Promise<ImportOutcome>[] {
   const limitConcurrency = pLimit(2 * availableParallelism());
-  // Writes that waited for the catalogue's lock would use up the connection pool.
-  const enqueueWrite = pLimit(1);
+  const limitWrites = pLimit(WRITE_CONCURRENCY);
 
   async function importSong(source: SongSource): Promise<ImportOutcome> {
     const sha256 = await hashFile(source.filePath).catch(throwSourceError);
@@ -55,7 +56,7 @@ export function importSongs(
       return { status: 'duplicate' };
     }
     const song = await analyseSource(pool, source).catch(throwSourceError);
-    const isAdded = await enqueueWrite(addSong, database, { ...song, sha256 });
+    const isAdded = await limitWrites(addSong, database, { ...song, sha256 });
     return { status: isAdded ? 'imported' : 'duplicate' };
   }
 
@@ -66,13 +67,16 @@ export function importSongs(
       }
       return {
         status: 'rejected',
-        message: `${source.filePath}: ${error.message}`,
+        message: `${source.description}: ${error.message}`,
       };
     }),
   );
 }
 
 async function hashFile(filePath: string): Promise<Buffer> {
+  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
+    throw new Error('there is no such file');
+  }
   const hash = createHash('sha256');
   await pipeline(createReadStream(filePath), hash);
   return hash.digest();

@@ -14,8 +14,13 @@ import type { SongName } from '../database/songs';
 const AUDIO_FILE_PATTERN =
   '**/*.{mp3,m4a,mp4,wav,wave,flac,aac,aif,aiff,ogg,opus,wma}';
 
+/** Stands for bytes that are not UTF-8, as in ID3v1 and WAV tags with accents. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export interface SongSource {
   readonly filePath: string;
+  /** Locates the source in a message. */
+  readonly description: string;
   /** Absent when the file's tags name the song. */
   readonly name?: SongName;
 }
@@ -30,19 +35,21 @@ export async function listSongSources(
       absolute: true,
       caseSensitiveMatch: false,
     });
-    return filePaths.sort().map(filePath => ({ filePath }));
+    return filePaths
+      .sort()
+      .map(filePath => ({ filePath, description: filePath }));
   }
   const rows = await readCsvFile(inputPath, ['path', 'title', 'artist']);
-  return rows.map(({ values: { path: relativePath, ...name } }) => ({
-    filePath: path.resolve(
+  return rows.map(({ lineNumber, values: { path: relativePath, ...name } }) => {
+    const filePath = path.resolve(
       path.dirname(inputPath),
       relativePath.replaceAll('\\', '/'),
-    ),
-    name,
-  }));
+    );
+    return { filePath, description: `line ${lineNumber}, ${filePath}`, name };
+  });
 }
 
-/** Returns the title and artist, each on one line. Throws if either is missing. */
+/** Returns the title and artist, each on one line. Throws if either is missing or garbled. */
 export async function getSongName({
   filePath,
   name,
@@ -59,6 +66,11 @@ export async function getSongName({
         name
           ? `its row has no ${fieldName}`
           : `it has no ${fieldName} tag; tag it or list it in a CSV file`,
+      );
+    }
+    if (value.includes(REPLACEMENT_CHARACTER)) {
+      throw new Error(
+        `its ${fieldName} "${value}" was not saved as UTF-8; correct it`,
       );
     }
     return value;

@@ -1,11 +1,8 @@
-import { rankRecordings } from '@akin/engine/src/fingerprint';
-
 import type { SearchKeys } from '../analysisTasks';
 import { findNearestSongIds } from '../database/embeddings';
-import { findPostings } from '../database/postingLists';
 import type { CatalogueDatabase } from '../database/schema';
 import { getSongs, type StoredSong } from '../database/songs';
-import { dropChancePostings } from './dropChancePostings';
+import { findFingerprintHits } from './findFingerprintHits';
 
 export const NEAREST_SONG_COUNT = 100;
 const MAX_FINGERPRINT_HIT_COUNT = 4;
@@ -22,12 +19,12 @@ export async function findCandidates(
   database: CatalogueDatabase,
   { embeddings, landmarks }: SearchKeys,
 ): Promise<Candidate[]> {
-  const [nearestSongIds, postings] = await Promise.all([
+  const [nearestSongIds, hits] = await Promise.all([
     findNearestSongIds(database, embeddings),
-    findPostings(database, landmarks),
+    findFingerprintHits(database, landmarks),
   ]);
   const hitTimesMs = new Map(
-    rankRecordings(landmarks, dropChancePostings(landmarks, postings))
+    hits
       .slice(0, MAX_FINGERPRINT_HIT_COUNT)
       .filter(({ matchCount }) => matchCount >= MIN_FINGERPRINT_MATCH_COUNT)
       .map(({ recordingId, timeMs }) => [recordingId, timeMs]),

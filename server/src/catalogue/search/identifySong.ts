@@ -1,21 +1,15 @@
-import { identifyRecording, type Landmark } from '@akin/engine/src/fingerprint';
+import { isSameRecording, type Landmark } from '@akin/engine/src/fingerprint';
 
-import { findPostings } from '../database/postingLists';
 import type { CatalogueDatabase } from '../database/schema';
-import { getSongs, type StoredSong } from '../database/songs';
-import { dropChancePostings } from './dropChancePostings';
+import type { StoredSong } from '../database/songs';
+import { findFingerprintHits } from './findFingerprintHits';
 
 export async function identifySong(
   database: CatalogueDatabase,
   landmarks: readonly Landmark[],
 ): Promise<StoredSong | null> {
-  const postings = await findPostings(database, landmarks);
-  const match = identifyRecording(
-    landmarks,
-    dropChancePostings(landmarks, postings),
+  const hits = await findFingerprintHits(database, landmarks);
+  return (
+    hits.find(hit => isSameRecording(hit, hit.song.durationMs))?.song ?? null
   );
-  const [song = null] = match
-    ? await getSongs(database, [match.recordingId])
-    : [];
-  return song;
 }

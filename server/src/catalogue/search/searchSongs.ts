@@ -6,7 +6,7 @@ import type { AnalysisPool } from '../analysisPool';
 import type { CatalogueMatch } from '../catalogue';
 import { toCompactFeatures, type CompactFeatures } from '../compactFeatures';
 import type { CatalogueDatabase } from '../database/schema';
-import { readFeatures } from '../database/songs';
+import { readSongContent } from '../database/songs';
 import { findCandidates } from './findCandidates';
 import { scoreSong } from './scoreSong';
 import { verifyFingerprintHit } from './verifyFingerprintHit';
@@ -41,7 +41,7 @@ export async function searchSongs(
     candidates.map(async (candidate): Promise<RankedSong> => {
       const { id, externalId, title, artist } = candidate;
       const features = decodeFeatures<CompactFeatures>(
-        await readFeatures(database, id),
+        await readSongContent(database, id, 'features'),
       );
       const matches = {
         shared_audio: await verifyFingerprintHit(

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 import { getConnectionString } from '../../database/connection';
-import { lockCatalogueState } from '../database/catalogueState';
 import { HNSW_SEARCH_WIDTH } from '../database/embeddings';
 import { openCatalogueDatabase } from '../database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '../database/schema';
@@ -10,6 +9,8 @@ import type { CatalogueDatabase } from '../database/schema';
 const PARTITION_KEYS = {
   song_contents: 'song_id',
   song_embeddings: 'song_id',
+  // Replaced first, because its rule depends on `posting_lists`.
+  posting_additions: 'bucket',
   posting_lists: 'bucket',
 };
 
@@ -22,7 +23,11 @@ export async function shardCatalogue(
   shardUrls: readonly string[],
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
-    const { songCount, bucketMask } = await lockCatalogueState(transaction);
+    const { songCount, bucketMask } = await transaction
+      .selectFrom('catalogueState')
+      .selectAll()
+      .forUpdate()
+      .executeTakeFirstOrThrow();
     if (songCount > 0 || bucketMask === WHOLE_HASH_MASK) {
       throw new Error(
         'Only a new catalogue can be sharded. Set CATALOGUE_DATABASE_URL to an empty database.',

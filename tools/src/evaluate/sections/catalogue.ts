@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { TrackFeatures } from '@akin/engine';
+import { getBand, type TrackFeatures } from '@akin/engine';
 import { trackProgress } from '@akin/engine-node';
 import {
   createAnalysisPool,
@@ -9,8 +9,10 @@ import {
 import { openCatalogueDatabase } from '@akin/server/src/catalogue/database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '@akin/server/src/catalogue/database/schema';
 import { addSong } from '@akin/server/src/catalogue/import/addSong';
+import { mergePendingPostings } from '@akin/server/src/catalogue/import/mergePendingPostings';
 import { encodePreviewAudio } from '@akin/server/src/catalogue/previewAudio';
 import { searchSongs } from '@akin/server/src/catalogue/search/searchSongs';
+import { estimateChanceSimilarity } from '@akin/server/src/checks/chanceSimilarity';
 import { createTemporaryDatabase } from '@akin/server/src/database/provisioning';
 import pLimit from 'p-limit';
 
@@ -22,6 +24,15 @@ interface Recording {
   /** Stored as the title. Versions of one work share it. */
   readonly workId: string;
   readonly features: TrackFeatures;
+}
+
+interface SearchOutcome {
+  /** Of the query's work, from 1. Infinity if it is not among the results. */
+  readonly versionRank: number;
+  readonly versionSimilarity: number;
+  /** Of the nearest song of another work. */
+  readonly unrelatedSimilarity: number;
+  readonly chanceSimilarity: number;
 }
 
 /** Indexes one version of each work among the key and tempo clips, and searches with the others. Needs pgvector. */
@@ -51,33 +62,58 @@ export async function evaluateCatalogue(dataset: Dataset): Promise<Metric[]> {
   const pool = createAnalysisPool();
   try {
     const database = await openCatalogueDatabase(temporaryDatabase.url);
-    const ranks = await rankWorks(database, pool, songs, queries).finally(() =>
-      database.destroy(),
+    return computeMetrics(
+      await searchWorks(database, pool, songs, queries).finally(() =>
+        database.destroy(),
+      ),
     );
-    return [
-      {
-        name: 'Catalogue: other version in the top 10',
-        value: computeFraction(ranks, rank => rank <= 10),
-        target: { min: 0.8 },
-      },
-      {
-        name: 'Catalogue: other version first',
-        value: computeFraction(ranks, rank => rank === 1),
-      },
-    ];
   } finally {
     await pool.close();
     await temporaryDatabase.drop();
   }
 }
 
-/** Returns the rank, from 1, of each query's work, or Infinity if it is not among the results. */
-async function rankWorks(
+function computeMetrics(outcomes: readonly SearchOutcome[]): Metric[] {
+  return [
+    {
+      name: 'Catalogue: other version in the top 10',
+      value: computeFraction(outcomes, outcome => outcome.versionRank <= 10),
+      target: { min: 0.8 },
+    },
+    {
+      name: 'Catalogue: other version first',
+      value: computeFraction(outcomes, outcome => outcome.versionRank === 1),
+    },
+    {
+      name: 'Catalogue: other version above chance',
+      value: computeFraction(
+        outcomes,
+        outcome => outcome.versionSimilarity > outcome.chanceSimilarity,
+      ),
+    },
+    {
+      name: 'Catalogue: nearest unrelated song above Low',
+      value: computeFraction(
+        outcomes,
+        outcome => getBand(outcome.unrelatedSimilarity) !== 'Low',
+      ),
+    },
+    {
+      name: 'Catalogue: nearest unrelated song above chance',
+      value: computeFraction(
+        outcomes,
+        outcome => outcome.unrelatedSimilarity > outcome.chanceSimilarity,
+      ),
+    },
+  ];
+}
+
+async function searchWorks(
   database: CatalogueDatabase,
   pool: AnalysisPool,
   songs: readonly Recording[],
   queries: readonly Recording[],
-): Promise<number[]> {
+): Promise<SearchOutcome[]> {
   const enqueue = pLimit(1);
 
   async function indexSong({
@@ -94,18 +130,28 @@ async function rankWorks(
     });
   }
 
-  async function findRank({ workId, features }: Recording): Promise<number> {
+  async function searchWork({
+    workId,
+    features,
+  }: Recording): Promise<SearchOutcome> {
     const matches = await searchSongs(database, pool, features);
     const index = matches.findIndex(({ title }) => title === workId);
-    return index === -1 ? Infinity : index + 1;
+    return {
+      versionRank: index === -1 ? Infinity : index + 1,
+      versionSimilarity: matches[index]?.similarity ?? 0,
+      unrelatedSimilarity:
+        matches.find(({ title }) => title !== workId)?.similarity ?? 0,
+      chanceSimilarity: estimateChanceSimilarity(matches) ?? 0,
+    };
   }
 
   await trackProgress(
     'Indexing',
     songs.map(song => enqueue(indexSong, song)),
   );
+  await mergePendingPostings(database);
   return trackProgress(
     'Searching',
-    queries.map(query => enqueue(findRank, query)),
+    queries.map(query => enqueue(searchWork, query)),
   );
 }

@@ -18,7 +18,8 @@ import {
   createFingerprint,
   decodeFingerprint,
   extractIndexLandmarks,
-  identifyRecording,
+  isSameRecording,
+  rankRecordings,
   type Posting,
 } from '@akin/engine/src/fingerprint';
 import {
@@ -46,8 +47,16 @@ const ROOMS: readonly Room[] = [
   { decaySeconds: 0.7, directToReverberantDb: -3 },
 ];
 
-/** Postings by hash. A recording is identified by its path. */
-type PostingIndex = ReadonlyMap<number, readonly Posting<string>[]>;
+/** What a catalogue of store previews would hold of each recording. */
+const INDEXED_EXCERPT = { startMs: 45_000, durationMs: 30_000 };
+
+interface Recording {
+  readonly path: string;
+  readonly durationMs: number;
+}
+
+/** Postings by hash. */
+type PostingIndex = ReadonlyMap<number, readonly Posting<Recording>[]>;
 
 const context = createAnalysisContext({
   runtime: createNodeInferenceRuntime(),
@@ -79,6 +88,10 @@ export async function evaluateNaming(dataset: Dataset): Promise<Metric[]> {
       target: { min: 0.9 },
     },
     {
+      name: 'Named correctly: full songs from an indexed 30 s',
+      value: await measureExcerptIndex(dataset),
+    },
+    {
       name: `Named wrongly: ${unknownNames.length} unknown clips`,
       value: computeFraction(unknownNames, name => name !== null),
       target: { max: 0 },
@@ -101,16 +114,18 @@ async function buildIndex(
   recordings: readonly Clip[],
 ): Promise<PostingIndex> {
   const features = await dataset.getFeatures('sharedAudio', recordings);
-  const index = new Map<number, Posting<string>[]>();
+  const index = new Map<number, Posting<Recording>[]>();
   for (const [recordingIndex, recording] of recordings.entries()) {
     const landmarks = await extractIndexLandmarks(
       features[recordingIndex],
       context,
     );
+    const { durationMs } = await loadSignal(recording);
+    const recordingId = { path: recording.path, durationMs };
     for (const { hash, timeIndex } of landmarks) {
       index.set(hash, [
         ...(index.get(hash) ?? []),
-        { hash, timeIndex, recordingId: recording.path },
+        { hash, timeIndex, recordingId },
       ]);
     }
   }
@@ -124,7 +139,10 @@ async function identifyTrack(
   const query = decodeFingerprint(await createFingerprint(features, context));
   const hashes = new Set(query.map(({ hash }) => hash));
   const postings = [...hashes].flatMap(hash => index.get(hash) ?? []);
-  return identifyRecording(query, postings)?.recordingId ?? null;
+  const bestMatch = rankRecordings(query, postings).find(match =>
+    isSameRecording(match, match.recordingId.durationMs),
+  );
+  return bestMatch?.recordingId.path ?? null;
 }
 
 /** Returns the fraction of the tracks from `createTracks` that are named as their recording. */
@@ -152,6 +170,23 @@ async function measureAccuracy(
     recordings.map(recording => runInTurn(checkRecording, recording)),
   );
   return computeFraction(outcomes.flat(), isCorrect => isCorrect);
+}
+
+/** Indexes one excerpt of each song, and returns the fraction of full songs that are named. */
+async function measureExcerptIndex(dataset: Dataset): Promise<number> {
+  const songs = await listClips(dataset, ['covers.csv']);
+  const index = await buildIndex(
+    dataset,
+    songs.map(song => ({ ...song, excerpt: INDEXED_EXCERPT })),
+  );
+  const songFeatures = await dataset.getFeatures('sharedAudio', songs);
+  const names = await Promise.all(
+    songFeatures.map(features => identifyTrack(index, features)),
+  );
+  return computeFraction(
+    names,
+    (name, songIndex) => name === songs[songIndex].path,
+  );
 }
 
 async function createReencodedCopies(recording: Clip): Promise<DecodedAudio[]> {
