@@ -28,26 +28,34 @@ export async function readCsvFile<Column extends string>(
   );
   const { lineIndex, delimiter, names } = findHeader(lines, columns, filePath);
 
-  return parseRecords(lines, lineIndex, delimiter, filePath)
-    .filter(
-      ({ record }) =>
-        !columns.every(column => record.map(normaliseName).includes(column)),
-    )
-    .map(({ record, info }) => {
-      if (record.slice(names.length).some(cell => cell !== '')) {
-        throw new CsvFormatError(
-          `${filePath}, line ${info.lines}: expected ${names.length} cells, received ${record.length}; quote values that contain "${delimiter}"`,
-        );
-      }
-      const entries = columns.map(column => [
-        column,
-        record[names.indexOf(column)]?.trim() ?? '',
-      ]);
-      return {
-        lineNumber: info.lines,
-        values: Object.fromEntries(entries) as Record<Column, string>,
-      };
-    });
+  const records = parseRecords(lines, lineIndex, delimiter, filePath).filter(
+    ({ record }) =>
+      !columns.every(column => record.map(normaliseName).includes(column)),
+  );
+  // A surplus empty cell can also be an optional last cell that an unquoted delimiter has shifted.
+  const allowsTrailingDelimiter =
+    columns.some(column => column === names.at(-1)) ||
+    records.every(({ record }) => record.length > names.length);
+
+  return records.map(({ record, info }) => {
+    if (
+      record
+        .slice(names.length)
+        .some(cell => cell !== '' || !allowsTrailingDelimiter)
+    ) {
+      throw new CsvFormatError(
+        `${filePath}, line ${info.lines}: expected ${names.length} cells, received ${record.length}; quote values that contain "${delimiter}"`,
+      );
+    }
+    const entries = columns.map(column => [
+      column,
+      record[names.indexOf(column)]?.trim() ?? '',
+    ]);
+    return {
+      lineNumber: info.lines,
+      values: Object.fromEntries(entries) as Record<Column, string>,
+    };
+  });
 }
 
 function decodeText(bytes: Uint8Array, filePath: string): string {
@@ -117,9 +125,12 @@ function parseRecords(
     });
     return records as { record: string[]; info: Info }[];
   } catch (error) {
-    throw new CsvFormatError(`${filePath}: ${(error as Error).message}`, {
-      cause: error,
-    });
+    throw new CsvFormatError(
+      `${filePath}: ${(error as Error).message}; put a value that contains quotes in quotes, and double those inside it`,
+      {
+        cause: error,
+      },
+    );
   }
 }
 

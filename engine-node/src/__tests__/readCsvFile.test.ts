@@ -24,6 +24,7 @@ it.each([
   ['a title above the header', 'My pairs,\n\npath_a,path_b\né.mp3,b.mp3'],
   ['capitals and spaces', 'Path A , PATH_B\n é.mp3 , "b.mp3"'],
   ['further and reordered columns', 'note,path_b,path_a\n"x, y",b.mp3,é.mp3'],
+  ['a trailing delimiter', 'path_a,path_b,note\né.mp3,b.mp3,x,'],
   ['empty rows', 'path_a,path_b\n\n,\né.mp3,b.mp3\n,\n'],
 ])('reads a file with %s', async (_, text) => {
   expect((await readText(text)).map(row => row.values)).toEqual([
@@ -48,6 +49,11 @@ it.each([
     'an unquoted delimiter',
     'path_a,path_b\nHello, you.mp3,b.mp3',
     'line 2: expected 2 cells, received 3',
+  ],
+  [
+    'an unquoted delimiter before an empty last cell',
+    'path_a,path_b,note\na.mp3,b.mp3,\nHello, you.mp3,b.mp3,',
+    'line 3: expected 3 cells, received 4',
   ],
   [
     'Windows-1252 text',
