@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const appProject = require('./app/jest.config');
 
 /** Dependencies that ship as ES modules only, which Jest must compile. */
@@ -27,7 +29,14 @@ const nodeProject = {
 
 const CATALOGUE_TEST_PATTERN = '\\.pgvector\\.test\\.ts$';
 
+/** A server test holds up to 20 of PostgreSQL's default 100 connections. */
+const MAX_WORKER_COUNT = 4;
+
 module.exports = {
+  maxWorkers: Math.min(
+    MAX_WORKER_COUNT,
+    Math.max(1, availableParallelism() - 1),
+  ),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
