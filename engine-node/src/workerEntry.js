@@ -3,6 +3,7 @@ const { workerData } = require('piscina');
 // Worker threads do not inherit the TypeScript loader of the main thread.
 require('tsx/cjs');
 
-const tasks = require(workerData.modulePath);
-
-module.exports = ({ name, input }) => tasks[name](input);
+// Ending a thread while it loads ONNX Runtime aborts the process. The module
+// therefore loads within a task, for which closing the pool waits.
+module.exports = ({ name, input }) =>
+  require(workerData.modulePath)[name](input);
