@@ -17,6 +17,7 @@ const MAGNITUDE_FLOOR = 0.002;
 const CONTRAST_FLOOR = 0.3;
 /** One unit of the int8 output as a natural logarithm: 0.43 dB. */
 const QUANTISATION_STEP = 0.05;
+const FILTER_GROUP_SIZE = 24;
 
 /**
  * Outputs `[3, pitch bin, frame]`: the log magnitude with a 64 ms window, then the
@@ -28,16 +29,14 @@ export function buildSpectrogramGraph(graph: GraphBuilder): void {
     addSamplesInput(graph, MELODY_FRAMING),
     graph.addInput('rmsLevel', 'float32', [1]),
   ]);
-  const pitchFilters = addTriangularFilters(
-    graph,
+  const pitchFilters = createTriangularFilters(
     Array.from(
       { length: SPECTRUM.binCount },
       (_, bin) => bin * DFT_BIN_WIDTH_HZ,
     ),
     centreHz => Math.max(DFT_BIN_WIDTH_HZ, 0.02 * centreHz),
   );
-  const envelopeFilters = addTriangularFilters(
-    graph,
+  const envelopeFilters = createTriangularFilters(
     Array.from({ length: PITCH_BIN_COUNT }, (_, bin) => getCentreHz(bin)),
     centreHz => 70 + 0.16 * centreHz,
   );
@@ -53,11 +52,11 @@ export function buildSpectrogramGraph(graph: GraphBuilder): void {
     addMagnitudeSpectrum(graph, samples, MELODY_FRAMING, SPECTRUM),
   ].map(spectrum =>
     graph.addNode('Add', [
-      graph.addNode('MatMul', [pitchFilters, spectrum]),
+      addFilterbank(graph, pitchFilters, spectrum),
       MAGNITUDE_FLOOR,
     ]),
   );
-  const envelope = graph.addNode('MatMul', [envelopeFilters, shortMagnitudes]);
+  const envelope = addFilterbank(graph, envelopeFilters, shortMagnitudes);
   const contrasts = [shortMagnitudes, longMagnitudes].map(magnitudes =>
     graph.addNode('Add', [
       graph.addNode('Div', [magnitudes, envelope]),
@@ -84,12 +83,11 @@ function getCentreHz(pitchBin: number): number {
 }
 
 /** Returns `[pitch bin, input]`, one filter with a sum of 1 around each pitch bin. */
-function addTriangularFilters(
-  graph: GraphBuilder,
+function createTriangularFilters(
   inputFrequenciesHz: readonly number[],
   getRadiusHz: (centreHz: number) => number,
-): Value {
-  const filters = Array.from({ length: PITCH_BIN_COUNT }, (_, pitchBin) => {
+): number[][] {
+  return Array.from({ length: PITCH_BIN_COUNT }, (_, pitchBin) => {
     const centreHz = getCentreHz(pitchBin);
     const weights = inputFrequenciesHz.map(frequencyHz =>
       Math.max(0, 1 - Math.abs(frequencyHz - centreHz) / getRadiusHz(centreHz)),
@@ -97,8 +95,31 @@ function addTriangularFilters(
     const sum = computeSum(weights);
     return weights.map(weight => weight / sum);
   });
-  return graph.addConstant(
-    [PITCH_BIN_COUNT, inputFrequenciesHz.length],
-    (pitchBin, inputIndex) => filters[pitchBin][inputIndex],
-  );
+}
+
+/** Multiplies `[input, frame]` by `filters`, one group at a time and without the inputs that a group ignores. */
+function addFilterbank(
+  graph: GraphBuilder,
+  filters: readonly number[][],
+  magnitudes: Value,
+): Value {
+  const products: Value[] = [];
+  for (let index = 0; index < filters.length; index += FILTER_GROUP_SIZE) {
+    const group = filters.slice(index, index + FILTER_GROUP_SIZE);
+    const inputIndices = group.flatMap(weights =>
+      [...weights.keys()].filter(inputIndex => weights[inputIndex] > 0),
+    );
+    const start = Math.min(...inputIndices);
+    const end = Math.max(...inputIndices) + 1;
+    products.push(
+      graph.addNode('MatMul', [
+        graph.addConstant(
+          [group.length, end - start],
+          (row, column) => group[row][start + column],
+        ),
+        graph.addNode('Slice', [magnitudes, [start], [end]]),
+      ]),
+    );
+  }
+  return graph.addNode('Concat', products, { axis: 0 });
 }
