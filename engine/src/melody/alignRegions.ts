@@ -2,27 +2,28 @@ import type { AnalysisContext } from '../inference/analysisContext';
 import type { Contour } from './contour';
 import { extendPath } from './extendPath';
 import { findBestSection, type Alignment } from './findBestSection';
-import type { CandidateRegion } from './findCandidateRegions';
-import { findTransposition } from './findTransposition';
 import { ROW_HOP_STEPS } from './parameters';
 import { scoreSteps } from './scoreSteps';
+import { getSpeedFactor, type TransposedRegion } from './selectRegions';
 
-/** Share of the score that is lost per unit of `|ln(speedRatio)|`: related tunes tend to have similar speeds. */
-const SPEED_CHANGE_COST = 0.3;
 /** Bounds the work on two loops, in which every region extends over both tracks. */
 const MAX_PATH_CELL_COUNT = 8000;
 /** A region near a path of 30 s is skipped. A shorter path may have the wrong speed or transposition. */
 const MIN_ESTABLISHED_PATH_ROWS = 160;
 const MAX_PATH_DISTANCE_STEPS = 4;
 
+export interface RegionAlignment extends Alignment {
+  readonly region: TransposedRegion;
+}
+
 /** Returns the best local alignment through each of `regions`, highest score first. */
 export async function alignRegions(
   a: Contour,
   b: Contour,
-  regions: readonly CandidateRegion[],
+  regions: readonly TransposedRegion[],
   context: AnalysisContext,
-): Promise<Alignment[]> {
-  const alignments: Alignment[] = [];
+): Promise<RegionAlignment[]> {
+  const alignments: RegionAlignment[] = [];
   let pathCellCount = 0;
   for (const [index, region] of regions.entries()) {
     if (
@@ -42,11 +43,11 @@ export async function alignRegions(
 async function alignRegion(
   a: Contour,
   b: Contour,
-  region: CandidateRegion,
+  region: TransposedRegion,
   context: AnalysisContext,
-): Promise<Alignment> {
-  const { stepA, stepB, speedRatio } = region;
-  const pair = { a, b, transposition: findTransposition(a, b, region) };
+): Promise<RegionAlignment> {
+  const { stepA, stepB, speedRatio, transposition } = region;
+  const pair = { a, b, transposition };
   const centre = {
     stepA,
     stepB,
@@ -57,14 +58,22 @@ async function alignRegion(
   const { path, score } = findBestSection(
     earlier.reverse().concat(centre, later),
   );
-  const speedFactor = 1 - SPEED_CHANGE_COST * Math.abs(Math.log(speedRatio));
   // A path has one cell per row of A. The square root makes its score the same from either side.
-  return { path, score: (score * speedFactor) / Math.sqrt(speedRatio) };
+  const factor = getSpeedFactor(speedRatio) / Math.sqrt(speedRatio);
+  return {
+    region,
+    path: path.map(cell => ({
+      stepA: cell.stepA,
+      stepB: cell.stepB,
+      score: factor * cell.score,
+    })),
+    score: factor * score,
+  };
 }
 
 function containsRegion(
   { path }: Alignment,
-  { stepA, stepB }: CandidateRegion,
+  { stepA, stepB }: TransposedRegion,
 ): boolean {
   if (path.length < MIN_ESTABLISHED_PATH_ROWS) {
     return false;

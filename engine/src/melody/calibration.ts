@@ -25,7 +25,10 @@ export const MELODY_CALIBRATION: Calibration = {
   minPassageSimilarity: 50,
 };
 
-/** Rises more slowly, because unaccompanied tunes that are only partly alike are already far beyond chance. */
+/**
+ * Unaccompanied tunes that are only partly alike are already far beyond chance. So the value
+ * rises slowly with significance, and depends mostly on how much of the tunes is the same.
+ */
 export const SOLO_MELODY_CALIBRATION: Calibration = {
   ...MELODY_CALIBRATION,
   chanceModel: soloChanceModel,
@@ -34,10 +37,18 @@ export const SOLO_MELODY_CALIBRATION: Calibration = {
     [0, 10],
     [0.5, 26],
     [1, 46],
-    [1.5, 56],
-    [2.5, 66],
-    [5, 78],
-    [10, 88],
-    [25, 97],
+    [1.3, 53],
+    [2.5, 60],
+    [5, 68],
+    [10, 77],
+    [25, 90],
+  ],
+  identityCurve: [
+    [0.05, 0],
+    [0.15, 22],
+    [0.3, 55],
+    [0.5, 76],
+    [0.7, 90],
+    [0.95, 100],
   ],
 };

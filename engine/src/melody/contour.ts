@@ -6,7 +6,9 @@ import { estimateTuning } from './pitchClass';
 import { PitchClassHistogram } from './pitchClassHistogram';
 import type { Steps } from './poolSteps';
 
-/** Each step is described relative to the surrounding 6 s. */
+/** The frequency of a pitch class is measured over the surrounding 12 s. */
+const SURPRISAL_RADIUS_STEPS = 64;
+/** Phrasing and height are relative to the surrounding 6 s. */
 const CONTEXT_RADIUS_STEPS = 32;
 const MAX_WEIGHT = 2;
 const MIN_NOTE_CONFIDENCE = 0.2;
@@ -67,13 +69,13 @@ async function computeSurprisals(
     }
   }
 
-  for (let step = 0; step < CONTEXT_RADIUS_STEPS; step++) {
+  for (let step = 0; step < SURPRISAL_RADIUS_STEPS; step++) {
     countStep(step, 1);
   }
   const surprisals = new Float32Array(pitches.length);
   for (let step = 0; step < pitches.length; step++) {
-    countStep(step + CONTEXT_RADIUS_STEPS, 1);
-    countStep(step - CONTEXT_RADIUS_STEPS - 1, -1);
+    countStep(step + SURPRISAL_RADIUS_STEPS, 1);
+    countStep(step - SURPRISAL_RADIUS_STEPS - 1, -1);
     const share = histogram.getSimilarWeight(pitches[step]) / totalWeight;
     surprisals[step] = clamp(-Math.log(share), 0, MAX_WEIGHT);
     if (step % YIELD_INTERVAL_STEPS === 0) {

@@ -1,111 +1,106 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import { computeQuantile } from '../math/statistics';
-import {
-  findSteadyRuns,
-  SUNG_NOTE_TOLERANCE_SEMITONES,
-} from './findSteadyRuns';
+import { evaluateCurve, type Curve } from '../math/curve';
+import { computeQuantile, computeSum } from '../math/statistics';
+import { findSteadyRuns, type SteadyRun } from './findSteadyRuns';
 
 /** The further a note strays from its pitch, the longer it must last to be unlike a spoken syllable. */
 const NOTE_CRITERIA = {
+  sung: { toleranceSemitones: 0.5, minFrameCount: 6 },
   played: { toleranceSemitones: 0.08, minFrameCount: 3 },
-  sung: { toleranceSemitones: SUNG_NOTE_TOLERANCE_SEMITONES, minFrameCount: 6 },
   wideVibrato: { toleranceSemitones: 2, minFrameCount: 16 },
 };
-/** Voiced frames that are judged together: 6 s. */
-const SECTION_SIZE_FRAMES = 188;
-const MIN_NOTE_SHARE = 0.3;
+/** 33 s. */
+const SECTION_SIZE_FRAMES = 1024;
 /** 1 s. */
 const MIN_NOTE_FRAME_COUNT = 31;
-/** Monotonous speech does hold a pitch, but seldom one that is an interval away from its main pitch. */
-const MIN_OTHER_PITCH_SHARE = 0.1;
-const MIN_INTERVAL_SEMITONES = 1.5;
-/** Low enough for a rapped song with a sung hook. */
-const MIN_MELODIC_SECTION_SHARE = 0.1;
-/** A glide is a pitch change of this size over two frames. */
+/** Limits the effect of octave errors on the spread. */
+const MAX_NOTE_DISTANCE_SEMITONES = 4;
+
+/** Required spread in semitones by the falling share of glides: spoken syllables mostly fall. */
+const MIN_SPREAD_CURVE: Curve = [
+  [0.5, 0.3],
+  [0.58, 0.55],
+  [0.63, 1],
+];
+/** Factor of the required spread by `Lead.instrumentShare`: only a bare voice is likely to be speech. */
+const SPREAD_FACTOR_CURVE: Curve = [
+  [0.003, 1],
+  [0.02, 0.5],
+  [0.06, 0.25],
+  [0.6, 0.1],
+];
+
+/** A glide is a pitch change of this size over one of `GLIDE_LAGS_FRAMES`. */
 const MIN_GLIDE_SEMITONES = 0.03;
 const MAX_GLIDE_SEMITONES = 1;
-const MIN_GLIDE_COUNT = 150;
-/** Spoken syllables fall in pitch more often than most sung notes do. */
-const MIN_SPEECH_FALLING_SHARE = 0.6;
-/** A track with the intonation of speech needs this multiple of both minimum shares. */
-const SPEECH_SHARE_FACTOR = 1.6;
+const GLIDE_LAGS_FRAMES = [2, 6];
+/** Added to both directions, so that a few glides give a share near 0.5. */
+const GLIDE_PSEUDOCOUNT = 5;
 
-/** True if enough of `pitches` (0 when unvoiced) consists of held notes of different pitches. */
+/**
+ * True if `pitches` (0 when unvoiced) holds notes of different pitches. The measure is their
+ * spread: the distance of held notes from the main pitch, averaged over all voiced frames.
+ * Lively speech holds no pitch, and monotonous speech or a drone holds only one.
+ */
 export async function detectMelody(
   pitches: Float32Array,
+  instrumentShare: number,
   context: AnalysisContext,
 ): Promise<boolean> {
-  const voicedFrames: number[] = [];
-  for (let frame = 0; frame < pitches.length; frame++) {
-    if (pitches[frame] > 0) {
-      voicedFrames.push(frame);
+  const minDistanceSum =
+    evaluateCurve(MIN_SPREAD_CURVE, computeFallingShare(pitches)) *
+    evaluateCurve(SPREAD_FACTOR_CURVE, instrumentShare) *
+    pitches.filter(pitch => pitch > 0).length;
+
+  for (const criterion of Object.values(NOTE_CRITERIA)) {
+    let noteFrameCount = 0;
+    let distanceSum = 0;
+    for (let start = 0; start < pitches.length; start += SECTION_SIZE_FRAMES) {
+      await context.yieldIfNeeded();
+      const notes = findSteadyRuns(
+        pitches.subarray(start, start + SECTION_SIZE_FRAMES),
+        criterion.toleranceSemitones,
+      ).filter(run => run.length >= criterion.minFrameCount);
+      noteFrameCount += computeSum(notes.map(note => note.length));
+      distanceSum += sumDistancesFromMedian(notes);
+      if (
+        noteFrameCount >= MIN_NOTE_FRAME_COUNT &&
+        distanceSum >= minDistanceSum
+      ) {
+        return true;
+      }
     }
-  }
-  if (voicedFrames.length < MIN_NOTE_FRAME_COUNT) {
-    return false;
-  }
-  const sectionCount = Math.max(
-    1,
-    Math.floor(voicedFrames.length / SECTION_SIZE_FRAMES),
-  );
-  const sectionSize = Math.floor(voicedFrames.length / sectionCount);
-  const shareFactor = hasSpeechIntonation(pitches) ? SPEECH_SHARE_FACTOR : 1;
-  let melodicSectionCount = 0;
-  for (let index = 0; index < sectionCount; index++) {
-    const section = pitches.subarray(
-      voicedFrames[index * sectionSize],
-      voicedFrames[(index + 1) * sectionSize - 1] + 1,
-    );
-    melodicSectionCount += isMelodic(section, sectionSize, shareFactor) ? 1 : 0;
-    if (melodicSectionCount >= MIN_MELODIC_SECTION_SHARE * sectionCount) {
-      return true;
-    }
-    await context.yieldIfNeeded();
   }
   return false;
 }
 
-function hasSpeechIntonation(pitches: Float32Array): boolean {
-  let glideCount = 0;
-  let fallingCount = 0;
-  for (let frame = 2; frame < pitches.length; frame++) {
-    const change = pitches[frame] - pitches[frame - 2];
-    const size = Math.abs(change);
-    if (
-      pitches[frame - 1] > 0 &&
-      size > MIN_GLIDE_SEMITONES &&
-      size < MAX_GLIDE_SEMITONES
-    ) {
-      glideCount++;
-      fallingCount += change < 0 ? 1 : 0;
+function computeFallingShare(pitches: Float32Array): number {
+  let glideCount = 2 * GLIDE_PSEUDOCOUNT;
+  let fallingCount = GLIDE_PSEUDOCOUNT;
+  for (const lag of GLIDE_LAGS_FRAMES) {
+    for (let frame = lag; frame < pitches.length; frame++) {
+      const change = pitches[frame] - pitches[frame - lag];
+      const size = change < 0 ? -change : change;
+      if (size > MIN_GLIDE_SEMITONES && size < MAX_GLIDE_SEMITONES) {
+        glideCount++;
+        fallingCount += change < 0 ? 1 : 0;
+      }
     }
   }
-  return (
-    glideCount >= MIN_GLIDE_COUNT &&
-    fallingCount >= MIN_SPEECH_FALLING_SHARE * glideCount
-  );
+  return fallingCount / glideCount;
 }
 
-function isMelodic(
-  pitches: Float32Array,
-  voicedFrameCount: number,
-  shareFactor: number,
-): boolean {
-  return Object.values(NOTE_CRITERIA).some(
-    ({ toleranceSemitones, minFrameCount }) => {
-      const heldPitches = findSteadyRuns(pitches, toleranceSemitones)
-        .filter(run => run.length >= minFrameCount)
-        .flatMap(run => Array<number>(run.length).fill(run.pitch));
-      const mainPitch = computeQuantile(heldPitches, 0.5);
-      const otherPitches = heldPitches.filter(
-        pitch => Math.abs(pitch - mainPitch) >= MIN_INTERVAL_SEMITONES,
-      );
-      return (
-        heldPitches.length >= MIN_NOTE_FRAME_COUNT &&
-        heldPitches.length >= shareFactor * MIN_NOTE_SHARE * voicedFrameCount &&
-        otherPitches.length >=
-          shareFactor * MIN_OTHER_PITCH_SHARE * voicedFrameCount
-      );
-    },
+/** Returns the sum, over the frames of `notes`, of the distance in semitones from their median pitch. */
+function sumDistancesFromMedian(notes: readonly SteadyRun[]): number {
+  const medianPitch = computeQuantile(
+    notes.flatMap(note => Array<number>(note.length).fill(note.pitch)),
+    0.5,
+  );
+  return computeSum(
+    notes.map(
+      ({ pitch, length }) =>
+        length *
+        Math.min(MAX_NOTE_DISTANCE_SEMITONES, Math.abs(pitch - medianPitch)),
+    ),
   );
 }

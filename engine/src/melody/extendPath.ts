@@ -5,7 +5,7 @@ import { scoreSteps, type TransposedPair } from './scoreSteps';
 
 const BAND_RADIUS_STEPS = 5;
 /** Cost of advancing in B by one step more or less than the region's speed implies. */
-const WARP_COST = 0.5;
+const WARP_COST = 0.4;
 /** Extension stops this far below the best score, or this many rows after it. */
 const MAX_SCORE_DROP = 6;
 const MAX_ROWS_WITHOUT_GAIN = 32;

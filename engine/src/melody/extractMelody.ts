@@ -29,7 +29,7 @@ export async function extractMelody(
   const contour = await buildContour(await poolSteps(lead, context), context);
   await context.yieldIfNeeded();
   const pitches = getVoicedPitches(lead);
-  const hasMelody = await detectMelody(pitches, context);
+  const hasMelody = await detectMelody(pitches, lead.instrumentShare, context);
   return {
     hasMelody,
     hopMs: HOP_MS,

@@ -9,7 +9,7 @@ import {
   WINDOW_SIZE_ROWS,
 } from './parameters';
 
-const MAX_REGION_COUNT = 80;
+const MAX_REGION_COUNT = 250;
 /** Windows overlap by half, and by more in a track too short to give this many. */
 const MIN_WINDOW_COUNT = 24;
 const MIN_WINDOW_HOP_ROWS = 6;
@@ -23,9 +23,6 @@ export interface CandidateRegion {
   /** Speed of B relative to A. */
   readonly speedRatio: number;
 }
-
-/** Among the many equal regions of a loop, the search could miss the one that aligns the whole tracks. */
-const START_REGION: CandidateRegion = { stepA: 0, stepB: 0, speedRatio: 1 };
 
 /** Each output is `[window, peak]`. */
 interface SearchOutputs {
@@ -67,7 +64,7 @@ export async function findCandidateRegions(
     context.reportProgress(start / windowCentres.length);
   }
   regions.sort((left, right) => right.similarity - left.similarity);
-  return [START_REGION, ...regions.slice(0, MAX_REGION_COUNT)];
+  return regions.slice(0, MAX_REGION_COUNT);
 }
 
 /** Returns the pitch and the weight of each row. */

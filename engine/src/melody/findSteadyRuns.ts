@@ -1,5 +1,5 @@
 /** How far a sung note strays from its mean pitch. */
-export const SUNG_NOTE_TOLERANCE_SEMITONES = 0.7;
+const SUNG_NOTE_TOLERANCE_SEMITONES = 0.7;
 
 export interface SteadyRun {
   readonly startIndex: number;

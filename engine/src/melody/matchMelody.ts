@@ -7,21 +7,23 @@ import type {
   DimensionMatch,
   PassageCandidate,
 } from '../result/dimensionMatch';
-import { alignRegions } from './alignRegions';
+import { alignRegions, type RegionAlignment } from './alignRegions';
 import type { Contour } from './contour';
 import { findCandidateRegions } from './findCandidateRegions';
 import { locateSpan } from './locateSpan';
 import type { MelodyFeatures } from './melodyFeatures';
 import { HOP_MS, STEP_HOP_FRAMES } from './parameters';
+import { rescoreAlignments } from './rescoreAlignments';
 import { computeSelfScore } from './scoreSteps';
 import { selectPhrases } from './selectPhrases';
+import { selectRegions } from './selectRegions';
 
 /** Unrelated tunes match better the more clearly each is tracked. Fitted to unrelated pairs. */
 const CLARITY_EXPONENT = 0.6;
 
 /**
  * Finds regions with similar interval sequences and aligns each in its best transposition.
- * The statistic is the score of the best alignment. Returns null if a track has no melody.
+ * The statistic is the best score of `rescoreAlignments`. Returns null if a track has no melody.
  */
 export async function matchMelody(
   a: MelodyFeatures,
@@ -31,35 +33,47 @@ export async function matchMelody(
   if (!a.hasMelody || !b.hasMelody) {
     return null;
   }
-  const regions = await findCandidateRegions(
-    a.contour,
-    b.contour,
-    scopeProgress(context, 0, 0.3),
-  );
-  const alignments = await alignRegions(
-    a.contour,
-    b.contour,
-    regions,
-    scopeProgress(context, 0.3, 1),
-  );
+  const lengths = {
+    comparedMsA: computeWeightedDurationMs(a.contour),
+    comparedMsB: computeWeightedDurationMs(b.contour),
+  };
   const scale =
     (computeClarity(a.contour) * computeClarity(b.contour)) **
     -CLARITY_EXPONENT;
+  const alignments = await rescoreAlignments(
+    await alignContours(a.contour, b.contour, context),
+    lengths,
+    scale,
+    context,
+  );
   const phrases = selectPhrases(a.contour, b.contour, alignments);
   const candidates: PassageCandidate[] = [];
   for (const { path, score } of phrases) {
-    candidates.push({ ...locateSpan(a, b, path), statistic: scale * score });
+    candidates.push({ ...locateSpan(a, b, path), statistic: score });
     await context.yieldIfNeeded();
   }
   return {
-    statistic: scale * alignments[0].score,
+    statistic: alignments[0].score,
     maxStatistic:
       scale *
       Math.sqrt(computeSelfScore(a.contour) * computeSelfScore(b.contour)),
-    comparedMsA: computeWeightedDurationMs(a.contour),
-    comparedMsB: computeWeightedDurationMs(b.contour),
+    ...lengths,
     candidates,
   };
+}
+
+async function alignContours(
+  a: Contour,
+  b: Contour,
+  context: AnalysisContext,
+): Promise<RegionAlignment[]> {
+  const candidates = await findCandidateRegions(
+    a,
+    b,
+    scopeProgress(context, 0, 0.5),
+  );
+  const regions = await selectRegions(a, b, candidates, context);
+  return alignRegions(a, b, regions, scopeProgress(context, 0.5, 1));
 }
 
 /** Returns the mean confidence outside rests, from 0 to 1. */

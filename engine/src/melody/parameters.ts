@@ -20,7 +20,7 @@ export const STEP_SIZE_FRAMES = ROW_HOP_STEPS * STEP_HOP_FRAMES;
 /** Length of the windows whose intervals the candidate search compares, in rows of B: 6 s. */
 export const WINDOW_SIZE_ROWS = 32;
 /** Windows of B that the candidate search returns for each window of A. */
-export const PEAK_COUNT_PER_WINDOW = 4;
+export const PEAK_COUNT_PER_WINDOW = 12;
 /** Speeds of B relative to A that the candidate search tries. */
 export const SPEED_RATIOS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5].map(
   exponent => 1.12 ** exponent,

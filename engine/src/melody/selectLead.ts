@@ -1,6 +1,7 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import type { Tensor } from '../inference/inferenceRuntime';
 import { evaluateCurve, type Curve } from '../math/curve';
+import { computeSum } from '../math/statistics';
 import { computeMovingMean } from './movingMean';
 
 const BLOCK_SIZE_FRAMES = 16;
@@ -22,6 +23,8 @@ export type LeadModelOutputs = Readonly<
 export interface Lead {
   readonly pitches: Float32Array;
   readonly probabilities: Float32Array;
+  /** The instrument's share of both sources' probabilities over the whole track. */
+  readonly instrumentShare: number;
 }
 
 /** Chooses between the voice and the instrument in each frame. */
@@ -31,7 +34,15 @@ export async function selectLead(
 ): Promise<Lead> {
   const sourcePitches = outputs.pitches.data;
   const sourceProbabilities = outputs.probabilities.data;
-  const instrumentWeights = computeInstrumentWeights(sourceProbabilities);
+  const [voiceLevels, instrumentLevels] = [0, 1].map(source =>
+    computeSourceLevels(sourceProbabilities, source),
+  );
+  const instrumentWeights = voiceLevels.map((voiceLevel, block) =>
+    evaluateCurve(
+      INSTRUMENT_WEIGHT_CURVE,
+      voiceLevel / (voiceLevel + instrumentLevels[block]),
+    ),
+  );
   const pitches = new Float32Array(outputs.pitches.dims[0]);
   const probabilities = new Float32Array(pitches.length);
   for (let frame = 0; frame < pitches.length; frame++) {
@@ -50,23 +61,23 @@ export async function selectLead(
         ? voice + instrument
         : Math.max(voice, instrument);
   }
-  return { pitches, probabilities };
+  const instrumentSum = computeSum(instrumentLevels);
+  return {
+    pitches,
+    probabilities,
+    instrumentShare: instrumentSum / (instrumentSum + computeSum(voiceLevels)),
+  };
 }
 
-/** Returns one weight per block of frames. */
-function computeInstrumentWeights(probabilities: Float32Array): Float32Array {
+/** Returns the smoothed sum of the probabilities of `source` in each block of frames. */
+function computeSourceLevels(
+  probabilities: Float32Array,
+  source: number,
+): Float32Array {
   const blockSize = 2 * BLOCK_SIZE_FRAMES;
-  const [voiceLevels, instrumentLevels] = [0, 1].map(source => {
-    const sums = new Float32Array(Math.ceil(probabilities.length / blockSize));
-    for (let index = source; index < probabilities.length; index += 2) {
-      sums[Math.floor(index / blockSize)] += probabilities[index];
-    }
-    return computeMovingMean(sums, CONTEXT_RADIUS_BLOCKS);
-  });
-  return voiceLevels.map((voiceLevel, block) =>
-    evaluateCurve(
-      INSTRUMENT_WEIGHT_CURVE,
-      voiceLevel / (voiceLevel + instrumentLevels[block]),
-    ),
-  );
+  const sums = new Float32Array(Math.ceil(probabilities.length / blockSize));
+  for (let index = source; index < probabilities.length; index += 2) {
+    sums[Math.floor(index / blockSize)] += probabilities[index];
+  }
+  return computeMovingMean(sums, CONTEXT_RADIUS_BLOCKS);
 }

@@ -114,6 +114,15 @@ describe('the value', () => {
     expect(Math.min(...decreases)).toBeGreaterThanOrEqual(5);
   });
 
+  it('is at least 75 for the same phrases in reverse order', async () => {
+    const phrases = [1, 2, 3].map(seed => synthesiseRandomTune(7, seed));
+    const a = await extractFromSamples(concatenateAudio(...phrases));
+    const b = await extractFromSamples(concatenateAudio(...phrases.reverse()));
+    expect(
+      (await scorePair(a, b, SOLO_MELODY_CALIBRATION)).value,
+    ).toBeGreaterThanOrEqual(75);
+  });
+
   it.each([
     ['sampled at 8 kHz', 'aresample=8000'],
     ['clipped', 'volume=4,asoftclip=type=hard'],
