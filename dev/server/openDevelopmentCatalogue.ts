@@ -4,7 +4,6 @@ import { getLocalDatabaseUrl, type Catalogue } from '@akin/server';
 import { getCatalogueState } from '@akin/server/src/catalogue/database/catalogueState';
 import { PgvectorMissingError } from '@akin/server/src/catalogue/database/migrateCatalogue';
 import { openCatalogueDatabase } from '@akin/server/src/catalogue/database/openCatalogueDatabase';
-import { listPendingSlices } from '@akin/server/src/catalogue/database/pendingPostings';
 import type { CatalogueDatabase } from '@akin/server/src/catalogue/database/schema';
 import { importPath } from '@akin/server/src/catalogue/import/importPath';
 import { createPostgresCatalogue } from '@akin/server/src/catalogue/postgresCatalogue';
@@ -47,9 +46,7 @@ export async function openDevelopmentCatalogue(): Promise<Catalogue> {
 }
 
 async function importSampleSongs(database: CatalogueDatabase): Promise<void> {
-  const { songCount } = await getCatalogueState(database);
-  const isInterrupted = (await listPendingSlices(database)).length > 0;
-  if (songCount === 0 || isInterrupted) {
+  if ((await getCatalogueState(database)).songCount === 0) {
     console.log('Catalogue: importing the sample songs.');
     await importPath(database, SAMPLE_CATALOGUE_PATH);
   }

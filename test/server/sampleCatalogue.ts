@@ -4,8 +4,8 @@ import { createTemporaryDatabase } from '@akin/server';
 import { createAnalysisPool } from '@akin/server/src/catalogue/analysisPool';
 import { openCatalogueDatabase } from '@akin/server/src/catalogue/database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '@akin/server/src/catalogue/database/schema';
+import { finishImport } from '@akin/server/src/catalogue/import/finishImport';
 import { importSongs } from '@akin/server/src/catalogue/import/importSongs';
-import { mergePendingPostings } from '@akin/server/src/catalogue/import/mergePendingPostings';
 import { listSongSources } from '@akin/server/src/catalogue/import/songSources';
 import { shardCatalogue } from '@akin/server/src/catalogue/sharding/shardCatalogue';
 
@@ -59,6 +59,6 @@ export async function importFrom(
   const outcomes = await Promise.all(
     importSongs(database, analysisPool, await listSongSources(inputPath)),
   );
-  await mergePendingPostings(database);
+  await finishImport(database);
   return outcomes;
 }

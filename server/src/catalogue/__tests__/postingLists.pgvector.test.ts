@@ -6,7 +6,7 @@ import {
 import { insertPendingPostings } from '../database/pendingPostings';
 import { findPostings } from '../database/postingLists';
 import type { CatalogueDatabase } from '../database/schema';
-import { mergePendingPostings } from '../import/mergePendingPostings';
+import { finishImport } from '../import/finishImport';
 
 afterAll(closeCatalogues);
 
@@ -26,7 +26,7 @@ describe.each([
 
   async function indexSong(songId: number, hashes: number[]) {
     await insertPendingPostings(database, songId, createLandmarks(hashes));
-    await mergePendingPostings(database);
+    await finishImport(database);
   }
 
   async function findSongIds(hash: number) {

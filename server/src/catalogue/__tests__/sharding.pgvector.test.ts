@@ -10,6 +10,7 @@ import {
   importFrom,
 } from '../../../../test/server/sampleCatalogue';
 import { extractFileFeatures } from '../analysisPool';
+import { recordFeatureVersion } from '../database/catalogueState';
 import { createNeighbourQuery } from '../database/embeddings';
 import type { CatalogueDatabase } from '../database/schema';
 import { identifySong } from '../search/identifySong';
@@ -90,6 +91,15 @@ it('lets each shard find its own nearest neighbours', async () => {
 
 it('refuses to shard a catalogue that has songs', async () => {
   await expect(shardCatalogue(plainCatalogue, [shards[0].url])).rejects.toThrow(
+    'Only a new catalogue',
+  );
+});
+
+it('refuses to shard a catalogue whose first import has started', async () => {
+  const { database } = await createEmptyCatalogue();
+  await recordFeatureVersion(database);
+
+  await expect(shardCatalogue(database, [shards[0].url])).rejects.toThrow(
     'Only a new catalogue',
   );
 });

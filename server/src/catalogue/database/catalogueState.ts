@@ -11,29 +11,48 @@ export async function getCatalogueState(
     .selectFrom('catalogueState')
     .selectAll()
     .executeTakeFirstOrThrow();
-  validateFeatureVersion(state);
+  if (
+    state.featureVersion !== null &&
+    state.featureVersion !== FEATURE_VERSION
+  ) {
+    throw new Error(
+      `The catalogue has feature version ${state.featureVersion} and the engine ${FEATURE_VERSION}. Import the songs into a new database and set CATALOGUE_DATABASE_URL.`,
+    );
+  }
   return state;
 }
 
-/** Excludes other writers until `transaction` ends, so it belongs at the end. */
-export async function incrementSongCount(
+/** Excludes other writers of the state until `transaction` ends. */
+export async function lockCatalogueState(
   transaction: CatalogueDatabase,
-): Promise<void> {
+): Promise<CatalogueState> {
   await transaction
-    .updateTable('catalogueState')
-    .set({
-      songCount: sql`song_count + 1`,
-      featureVersion: sql`coalesce(feature_version, ${FEATURE_VERSION})`,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow()
-    .then(validateFeatureVersion);
+    .selectFrom('catalogueState')
+    .selectAll()
+    .forUpdate()
+    .execute();
+  return getCatalogueState(transaction);
 }
 
-function validateFeatureVersion({ featureVersion }: CatalogueState): void {
-  if (featureVersion !== null && featureVersion !== FEATURE_VERSION) {
-    throw new Error(
-      `The catalogue has feature version ${featureVersion} and the engine ${FEATURE_VERSION}. Import the songs into a new database and set CATALOGUE_DATABASE_URL.`,
-    );
-  }
+/** Binds a new catalogue to this version of the engine. Throws if it has another. */
+export async function recordFeatureVersion(
+  database: CatalogueDatabase,
+): Promise<void> {
+  await database
+    .updateTable('catalogueState')
+    .set({ featureVersion: FEATURE_VERSION })
+    .where('featureVersion', 'is', null)
+    .execute();
+  await getCatalogueState(database);
+}
+
+export function updateSongCount(database: CatalogueDatabase): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    // Locked before counting, so that an earlier count cannot replace a later one.
+    await lockCatalogueState(transaction);
+    await transaction
+      .updateTable('catalogueState')
+      .set({ songCount: sql`(select count(*) from songs)` })
+      .execute();
+  });
 }

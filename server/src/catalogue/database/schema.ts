@@ -2,6 +2,7 @@ import type { Generated, Kysely } from 'kysely';
 
 /** One row. */
 export interface CatalogueState {
+  /** At the end of the latest import. */
   songCount: number;
   /** The engine's `FEATURE_VERSION` at import. Null until the first song. */
   featureVersion: number | null;

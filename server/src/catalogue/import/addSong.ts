@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 
 import { hashText } from '../../hashing';
 import type { IndexEntry } from '../analysisTasks';
-import { incrementSongCount } from '../database/catalogueState';
+import { recordFeatureVersion } from '../database/catalogueState';
 import { insertEmbeddings } from '../database/embeddings';
 import { insertPendingPostings } from '../database/pendingPostings';
 import type { CatalogueDatabase } from '../database/schema';
@@ -23,15 +23,16 @@ export interface NewSong extends SongName, IndexEntry {
 
 /**
  * Stores a song in one transaction, and returns false for a duplicate. Any number of
- * calls can run at once. Fingerprints find the song after `mergePendingPostings`.
+ * calls can run at once. Fingerprints find the song after `finishImport`.
  */
-export function addSong(
+export async function addSong(
   database: CatalogueDatabase,
   song: NewSong,
 ): Promise<boolean> {
   const { sha256, title, artist, durationMs, features, fingerprint, audio } =
     song;
   const nameHash = hashText(`${title}\n${artist}`.toLowerCase());
+  await recordFeatureVersion(database);
   return database.transaction().execute(async transaction => {
     // Songs with one name take turns, so that each sees the earlier ones.
     await sql`select pg_advisory_xact_lock(${nameHash.readBigInt64BE()})`.execute(
@@ -56,7 +57,6 @@ export function addSong(
       .execute();
     await insertEmbeddings(transaction, songId, song.embeddings);
     await insertPendingPostings(transaction, songId, song.landmarks);
-    await incrementSongCount(transaction);
     return true;
   });
 }

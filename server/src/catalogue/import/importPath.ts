@@ -3,8 +3,8 @@ import { trackProgress } from '@akin/engine-node';
 import { createAnalysisPool } from '../analysisPool';
 import { getCatalogueState } from '../database/catalogueState';
 import type { CatalogueDatabase } from '../database/schema';
+import { finishImport } from './finishImport';
 import { importSongs } from './importSongs';
-import { mergePendingPostings } from './mergePendingPostings';
 import { listSongSources } from './songSources';
 
 /** Imports a directory or a CSV file on all cores, and prints progress, bad files and totals. */
@@ -24,7 +24,7 @@ export async function importPath(
   });
   await trackProgress('Importing', tasks).finally(pool.close);
   console.log('Indexing the fingerprints.');
-  await mergePendingPostings(database);
+  await finishImport(database);
 
   if (counts.rejected === sources.length) {
     throw new Error(`${inputPath} has no song that can be imported`);

@@ -11,7 +11,7 @@ import type { CatalogueDatabase } from '../database/schema';
 import { findSongId } from '../database/songs';
 import { encodePreviewAudio } from '../previewAudio';
 import { addSong, type NewSong } from './addSong';
-import { WRITE_CONCURRENCY } from './mergePendingPostings';
+import { WRITE_CONCURRENCY } from './finishImport';
 import { getSongName, type SongSource } from './songSources';
 
 type ImportOutcome =
@@ -40,7 +40,7 @@ function throwSourceError(cause: Error): never {
 /**
  * Starts importing `sources` and returns one promise for each. Every song is committed
  * separately and stored files are skipped, so repeating an interrupted import resumes it.
- * Call `mergePendingPostings` afterwards.
+ * Call `finishImport` afterwards.
  */
 export function importSongs(
   database: CatalogueDatabase,

@@ -7,7 +7,7 @@ import type { CatalogueMatch } from '../catalogue';
 import { toCompactFeatures, type CompactFeatures } from '../compactFeatures';
 import type { CatalogueDatabase } from '../database/schema';
 import { readSongContent } from '../database/songs';
-import { findCandidates } from './findCandidates';
+import { findCandidates, type Candidate } from './findCandidates';
 import { scoreSong } from './scoreSong';
 import { verifyFingerprintHit } from './verifyFingerprintHit';
 
@@ -17,6 +17,8 @@ const RANKING_STAGES = [
   { dimensions: ['melody'], keptCount: MAX_RESULT_COUNT },
   { dimensions: ['harmony', 'rhythm', 'sound'], keptCount: MAX_RESULT_COUNT },
 ] as const;
+
+const MIN_CONFIRMED_HIT_SIMILARITY = 50;
 
 interface RankedSong {
   readonly features: CompactFeatures;
@@ -32,38 +34,19 @@ export async function searchSongs(
   queryFeatures: TrackFeatures,
 ): Promise<CatalogueMatch[]> {
   const query = toCompactFeatures(queryFeatures);
-  const candidates = await findCandidates(
-    database,
-    await pool.runTask('createSearchKeys', queryFeatures),
-  );
-
+  const keys = await pool.runTask('createSearchKeys', queryFeatures);
+  const candidates = await findCandidates(database, keys);
   let songs = await Promise.all(
-    candidates.map(async (candidate): Promise<RankedSong> => {
-      const { id, externalId, title, artist } = candidate;
-      const features = decodeFeatures<CompactFeatures>(
-        await readSongContent(database, id, 'features'),
-      );
-      const matches = {
-        shared_audio: await verifyFingerprintHit(
-          database,
-          pool,
-          queryFeatures,
-          candidate,
-          features.durationMs,
-        ),
-      };
-      return {
-        features,
-        matches,
-        result: {
-          externalId,
-          title,
-          artist,
-          ...scoreSong(query, features, matches),
-        },
-      };
-    }),
+    candidates.map(candidate =>
+      loadCandidate(database, pool, queryFeatures, candidate),
+    ),
   );
+  if (keys.embeddings.length === 0) {
+    // A large catalogue has chance fingerprint hits even for noise, which should have no results.
+    songs = songs.filter(
+      ({ result }) => result.similarity >= MIN_CONFIRMED_HIT_SIMILARITY,
+    );
+  }
 
   for (const { dimensions, keptCount } of RANKING_STAGES) {
     const rescoredSongs = await Promise.all(
@@ -88,4 +71,30 @@ export async function searchSongs(
       .slice(0, keptCount);
   }
   return songs.map(({ result }) => result);
+}
+
+/** Reads the features of a candidate, and scores it on shared audio alone. */
+async function loadCandidate(
+  database: CatalogueDatabase,
+  pool: AnalysisPool,
+  query: TrackFeatures,
+  candidate: Candidate,
+): Promise<RankedSong> {
+  const { id, externalId, title, artist } = candidate;
+  const features = decodeFeatures<CompactFeatures>(
+    await readSongContent(database, id, 'features'),
+  );
+  const matches = {
+    shared_audio: await verifyFingerprintHit(database, pool, query, candidate),
+  };
+  return {
+    features,
+    matches,
+    result: {
+      externalId,
+      title,
+      artist,
+      ...scoreSong(query, features, matches),
+    },
+  };
 }

@@ -12,13 +12,12 @@ export async function verifyFingerprintHit(
   database: CatalogueDatabase,
   pool: AnalysisPool,
   query: TrackFeatures,
-  { externalId, fingerprintHitMs }: Candidate,
-  songDurationMs: number,
+  { externalId, durationMs, fingerprintHitMs }: Candidate,
 ): Promise<DimensionMatch | null> {
   if (fingerprintHitMs === null) {
     return null;
   }
-  const previewStartMs = getPreviewStartMs(fingerprintHitMs, songDurationMs);
+  const previewStartMs = getPreviewStartMs(fingerprintHitMs, durationMs);
   const preview = await readPreview(database, { externalId, previewStartMs });
   const match =
     preview && (await pool.runTask('matchPreview', { query, preview }));

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 import { getConnectionString } from '../../database/connection';
+import { lockCatalogueState } from '../database/catalogueState';
 import { HNSW_SEARCH_WIDTH } from '../database/embeddings';
 import { openCatalogueDatabase } from '../database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '../database/schema';
@@ -23,12 +24,9 @@ export async function shardCatalogue(
   shardUrls: readonly string[],
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
-    const { songCount, bucketMask } = await transaction
-      .selectFrom('catalogueState')
-      .selectAll()
-      .forUpdate()
-      .executeTakeFirstOrThrow();
-    if (songCount > 0 || bucketMask === WHOLE_HASH_MASK) {
+    const { featureVersion, bucketMask } =
+      await lockCatalogueState(transaction);
+    if (featureVersion !== null || bucketMask === WHOLE_HASH_MASK) {
       throw new Error(
         'Only a new catalogue can be sharded. Set CATALOGUE_DATABASE_URL to an empty database.',
       );

@@ -9,7 +9,7 @@ import {
 import { openCatalogueDatabase } from '@akin/server/src/catalogue/database/openCatalogueDatabase';
 import type { CatalogueDatabase } from '@akin/server/src/catalogue/database/schema';
 import { addSong } from '@akin/server/src/catalogue/import/addSong';
-import { mergePendingPostings } from '@akin/server/src/catalogue/import/mergePendingPostings';
+import { finishImport } from '@akin/server/src/catalogue/import/finishImport';
 import { encodePreviewAudio } from '@akin/server/src/catalogue/previewAudio';
 import { searchSongs } from '@akin/server/src/catalogue/search/searchSongs';
 import { estimateChanceSimilarity } from '@akin/server/src/checks/chanceSimilarity';
@@ -149,7 +149,7 @@ async function searchWorks(
     'Indexing',
     songs.map(song => enqueue(indexSong, song)),
   );
-  await mergePendingPostings(database);
+  await finishImport(database);
   return trackProgress(
     'Searching',
     queries.map(query => enqueue(searchWork, query)),
