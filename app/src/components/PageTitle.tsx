@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, useIsSmallScreen } from '../theme';
 import { Text } from './Text';
 
+/** A title may hold a song title, which has any length. */
+const MAX_TITLE_LINE_COUNT = 4;
+
 interface PageTitleProps {
   readonly title: string;
   readonly description?: ReactNode;
@@ -16,7 +19,7 @@ export function PageTitle({
 }: PageTitleProps): ReactElement {
   return (
     <View style={[styles.block, useIsSmallScreen() && styles.smallBlock]}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" numberOfLines={MAX_TITLE_LINE_COUNT}>
         {title}
       </Text>
       {description ? <Text color="textSecondary">{description}</Text> : null}

@@ -1,9 +1,12 @@
+import type { CatalogueMatch } from '@akin/server';
+
 import { FIXED_MATCHES } from '../../server/fixedCatalogue';
 import type { Scenario } from '../scenario';
 import {
   createServerScenario,
   type ServerScenarioContext,
 } from '../serverScenario';
+import { createFullResults } from './fullResults';
 import { openResults } from './openResults';
 import { chooseFile, readExampleFile } from './steps';
 
@@ -183,17 +186,30 @@ const resultsScenario = createServerScenario(
     await pressButton('Delete check');
     await captureState('delete');
 
+    async function searchFromHome(matches: CatalogueMatch[]): Promise<void> {
+      catalogue.searchSongs = async () => matches;
+      await pressButton('Check one song');
+      await chooseSong();
+      await startSearch(context);
+      await waitForText('Harbour Air');
+    }
+
     await pressButton('Delete');
-    catalogue.searchSongs = async () =>
+    await searchFromHome(
       FIXED_MATCHES.map(match => ({
         ...match,
         similarity: Math.round(match.similarity / 4),
-      }));
-    await pressButton('Check one song');
-    await chooseSong();
-    await startSearch(context);
-    await waitForText('Nothing close found');
+      })),
+    );
     await captureState('none-found');
+
+    await pressButton('Back');
+    await searchFromHome(createFullResults(86, 38));
+    await captureState('one-above-chance');
+
+    await pressButton('Back');
+    await searchFromHome(createFullResults(44, 38));
+    await captureState('none-above-chance');
   },
 );
 

@@ -1,4 +1,4 @@
-import { DISCLAIMER, formatCount, getBand } from '@akin/engine';
+import { DISCLAIMER } from '@akin/engine';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,35 +11,18 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { CheckWithTrack } from '../../state/catalogue';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { DeleteCheckButton } from '../catalogueCheck/DeleteCheckButton';
+import { describeResults, listSectionTitles } from './resultDescriptions';
 import { ResultRow } from './ResultRow';
 
 export const CATALOGUE_RESULTS_TITLE = 'Catalogue results';
-
-function describeResults(
-  closeCount: number,
-  trackTitle: string,
-): { title: string; description: string } {
-  return closeCount > 0
-    ? {
-        title: `${formatCount(closeCount, 'song')} like\n${trackTitle}`,
-        description:
-          'Scored from 0 to 100, as in a comparison.\nPlay a song to compare it closely.',
-      }
-    : {
-        title: 'Nothing close found',
-        description: `Even the nearest songs that the search found for “${trackTitle}” score Low.`,
-      };
-}
 
 export function CatalogueResultsView({
   check,
   track,
 }: CheckWithTrack): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState<number>();
-  const closeCount = check.results.filter(
-    ({ similarity }) => getBand(similarity) !== 'Low',
-  ).length;
-  const heading = describeResults(closeCount, track.title);
+  const sectionTitles = listSectionTitles(check);
+  const heading = describeResults(check, track.title);
   useAnnouncement(heading.title);
 
   return (
@@ -58,8 +41,8 @@ export function CatalogueResultsView({
         keyExtractor={({ externalId }) => externalId}
         renderItem={({ index }) => (
           <>
-            {index > 0 && index === closeCount && (
-              <SectionHeader title="Low similarity" />
+            {sectionTitles[index] && (
+              <SectionHeader title={sectionTitles[index]} />
             )}
             <ResultRow
               check={check}

@@ -1,3 +1,4 @@
+import { createFullResults } from '@akin/dev/screenshots/scenarios/fullResults';
 import { FIXED_MATCHES } from '@akin/dev/server/fixedCatalogue';
 import {
   listSavedChecks,
@@ -47,6 +48,32 @@ it('leads with "Nothing close found" when every result is Low', async () => {
   await openCatalogueResults();
 
   expect(screen.getByText('Nothing close found')).toBeOnTheScreen();
+});
+
+describe('in a catalogue where many songs score 40', () => {
+  function openWithTopSimilarity(topSimilarity: number) {
+    server.dependencies.catalogue.searchSongs = async () =>
+      createFullResults(topSimilarity, 40);
+    return openCatalogueResults();
+  }
+
+  it('counts only the song that stands out', async () => {
+    await openWithTopSimilarity(90);
+
+    expect(screen.getByText(/^1 song like/)).toBeOnTheScreen();
+  });
+
+  it('says that the other songs could be chance', async () => {
+    await openWithTopSimilarity(90);
+
+    expect(screen.getByText('Could be chance')).toBeOnTheScreen();
+  });
+
+  it('leads with "No song stands out" when chance explains every score', async () => {
+    await openWithTopSimilarity(42);
+
+    expect(screen.getByText('No song stands out')).toBeOnTheScreen();
+  });
 });
 
 it('lists the results on Home above the older comparison, and opens them offline', async () => {

@@ -59,10 +59,11 @@ export function createCheckRunner({
     const fields = await authoriseCheckRequest(sessionService, check, token =>
       api.getCheck(token, check.serverId),
     ).then(
-      ({ status, refundReason, results }) => ({
+      ({ status, refundReason, results, chanceSimilarity }) => ({
         status,
         refundReason,
         results,
+        chanceSimilarity,
       }),
       error => {
         if (isApiError(error, 'not_found')) {
