@@ -87,6 +87,12 @@ const accountScenario = createServerScenario('account', async context => {
   await reopenAccount();
   await captureState('plan-ending');
 
+  await buyProduct(context, 'Studio');
+  await pressButton(/^Buy Creator, /);
+  await pressButton(/^Pay /);
+  await waitForText('Plan change confirmed');
+  await captureState('plan-changing');
+
   await page.evaluate(() => {
     window.akin.capabilities.billing.products = async () => [];
   });

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount, usePurchaseActivity } from '../../state/account';
 import { LINE_WIDTH, SPACING, useColors, useIsLargeText } from '../../theme';
-import { PRODUCT_NAMES } from './productLabels';
+import { hasScheduledChange, PRODUCT_NAMES } from './productLabels';
 
 interface ProductRowProps {
   readonly productId: ProductId;
@@ -22,12 +22,13 @@ interface ProductRowProps {
   readonly onBuy: () => void;
 }
 
+/** `Keep` buys the current plan again, which withdraws a scheduled change. */
 function getOwnershipLabel(
   account: Account | null,
   productId: ProductId,
-): string | null {
+): 'Current' | 'Keep' | 'Next' | null {
   if (account?.plan === productId) {
-    return 'Current';
+    return hasScheduledChange(account) ? 'Keep' : 'Current';
   }
   return account?.nextPlan === productId ? 'Next' : null;
 }
@@ -62,7 +63,8 @@ function PriceButton({
   const isRunning = activity?.status === 'running';
   const isBusy =
     !displayPrice || (isRunning && activity.productId === productId);
-  const isDisabled = isBusy || isRunning || ownershipLabel !== null;
+  const canBuy = ownershipLabel === null || ownershipLabel === 'Keep';
+  const isDisabled = isBusy || isRunning || !canBuy;
 
   const name = PRODUCT_NAMES[productId];
   const [period, spokenPeriod] = isPlanId(productId)

@@ -27,3 +27,8 @@ export function describeRenewal({
     ? `Renews ${date}`
     : `Changes to ${PRODUCT_NAMES[nextPlan]} on ${date}`;
 }
+
+/** True when the account's plan will be replaced by another at its renewal. */
+export function hasScheduledChange({ plan, nextPlan }: Account): boolean {
+  return nextPlan !== null && nextPlan !== plan;
+}

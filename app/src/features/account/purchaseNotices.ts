@@ -9,7 +9,11 @@ import type { ComponentProps } from 'react';
 import { NEEDS_CONNECTION_TITLE } from '../../components/NeedsConnection';
 import type { Notice } from '../../components/Notice';
 import type { PurchaseActivity } from '../../services/account/purchaseActivity';
-import { describeRenewal, PRODUCT_NAMES } from './productLabels';
+import {
+  describeRenewal,
+  hasScheduledChange,
+  PRODUCT_NAMES,
+} from './productLabels';
 
 export type NoticeContent = ComponentProps<typeof Notice>;
 
@@ -93,13 +97,22 @@ function describeSuccess(
   if (!isPlanId(productId)) {
     return { title: `${PRODUCT_NAMES[productId]} added`, message };
   }
+  const planName = PRODUCT_NAMES[productId];
   // A downgrade takes effect when the paid month ends.
-  return account.plan === productId
-    ? { title: `${PRODUCT_NAMES[productId]} is active`, message }
-    : {
-        title: 'Plan change confirmed',
-        message: `${describeRenewal(account)}.`,
-      };
+  if (account.plan !== productId) {
+    return {
+      title: 'Plan change confirmed',
+      message: `${describeRenewal(account)}.`,
+    };
+  }
+  // Google Play can answer that the plan is already owned, and leave a downgrade in place.
+  return hasScheduledChange(account)
+    ? {
+        icon: faClock,
+        title: 'The store still has a plan change scheduled',
+        message: `Undo it in Manage subscription, or choose ${planName} again once it has changed.`,
+      }
+    : { title: `${planName} is active`, message };
 }
 
 /** Returns null while the activity is running. */

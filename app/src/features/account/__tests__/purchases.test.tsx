@@ -111,6 +111,28 @@ describe('plans', () => {
     expect(screen.getByLabelText('150 catalogue checks')).toBeOnTheScreen();
   });
 
+  it('withdraws a downgrade on Keep', async () => {
+    await pressButton('Buy Creator, £9.99 a month');
+
+    await pressButton('Keep plan, Studio');
+
+    await screen.findByText('Studio is active');
+    expect(screen.getByText(/^Renews \d+ /)).toBeOnTheScreen();
+  });
+
+  it('says so when the store leaves a downgrade in place', async () => {
+    await pressButton('Buy Creator, £9.99 a month');
+    await screen.findByText('Plan change confirmed');
+    const [receipt] = await phone.billing.restore();
+    phone.billing.buy = async () => ({ status: 'purchased', receipt });
+
+    await pressButton('Keep plan, Studio');
+
+    expect(
+      await screen.findByText('The store still has a plan change scheduled'),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the end date after a cancellation in the store', async () => {
     await pressButton('Manage subscription');
 
