@@ -23,6 +23,9 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { SongChordsScreen } from '../screens/SongChordsScreen';
 import { useColors } from '../theme';
 
+/** Where horizontal drags seek or set the balance, only a swipe from the edge goes back. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
   screenOptions: { headerShown: false },
@@ -31,12 +34,8 @@ const RootStack = createNativeStackNavigator({
     NewComparison: NewComparisonScreen,
     Analysing: AnalysingScreen,
     Results: ResultsScreen,
-    SongChords: SongChordsScreen,
-    PassagePlayer: {
-      screen: PassagePlayerScreen,
-      // Horizontal drags seek and set the balance, so only a swipe from the edge goes back.
-      options: { fullScreenGestureEnabled: false },
-    },
+    SongChords: { screen: SongChordsScreen, options: EDGE_SWIPE_OPTIONS },
+    PassagePlayer: { screen: PassagePlayerScreen, options: EDGE_SWIPE_OPTIONS },
     Record: RecordScreen,
     Account: AccountScreen,
     SignIn: SignInScreen,

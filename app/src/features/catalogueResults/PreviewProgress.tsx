@@ -1,11 +1,10 @@
 import { formatTime } from '@akin/engine';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { MeterBar } from '../../components/MeterBar';
 import { Text } from '../../components/Text';
+import { useElapsedMs } from '../playback/useElapsedMs';
 import type { PreviewPlayer } from './usePreviewPlayer';
 
 export function PreviewProgress({
@@ -13,19 +12,11 @@ export function PreviewProgress({
 }: {
   readonly player: PreviewPlayer;
 }): ReactElement {
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
-  useAnimatedReaction(
-    () => Math.floor((progress.value * durationMs) / 1000),
-    (seconds, previousSeconds) => {
-      if (seconds !== previousSeconds) {
-        scheduleOnRN(setElapsedSeconds, seconds);
-      }
-    },
-  );
+  const elapsedMs = useElapsedMs(progress, durationMs);
   const text =
     isLoading || durationMs === 0
       ? 'Loading…'
-      : `${formatTime(1000 * elapsedSeconds)} / ${formatTime(durationMs)}`;
+      : `${formatTime(elapsedMs)} / ${formatTime(durationMs)}`;
 
   return (
     <View

@@ -79,12 +79,11 @@ export function ChordChart({
         offset: index * rowHeight,
       })}
       contentContainerStyle={styles.content}
-      columnWrapperStyle={[
-        styles.row,
-        { height: cellHeight, borderColor: colors.axis },
-      ]}
+      columnWrapperStyle={[styles.row, { height: cellHeight }]}
       renderItem={({ item: { chord, startMs }, index }) => {
         const isCurrent = index === currentIndex;
+        const isLastInRow =
+          (index + 1) % columnCount === 0 || index === chords.length - 1;
         const hasChord = chord !== 'N';
         return (
           <Touchable
@@ -95,6 +94,7 @@ export function ChordChart({
             style={[
               styles.cell,
               { width: `${100 / columnCount}%`, borderColor: colors.axis },
+              isLastInRow && styles.lastCell,
               isCurrent && { backgroundColor: colors.foreground },
             ]}
           >
@@ -119,7 +119,8 @@ export function ChordChart({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PAGE_MARGIN },
-  row: { marginBottom: ROW_GAP, borderRightWidth: LINE_WIDTH },
+  row: { marginBottom: ROW_GAP },
+  lastCell: { borderRightWidth: LINE_WIDTH },
   cell: {
     justifyContent: 'center',
     paddingLeft: SPACING.sm,

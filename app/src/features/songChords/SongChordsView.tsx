@@ -6,18 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { MessageState } from '../../components/MessageState';
 import { Notation } from '../../components/Notation';
-import { Notice } from '../../components/Notice';
-import { PlayButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Waveform } from '../../components/Waveform';
 import type { Side } from '../../services/sides';
 import type { FinishedComparison } from '../../state/comparisons';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { SideTabs } from '../comparison/SideTabs';
 import { describeTempo } from '../comparison/trackDescriptions';
+import { PlaybackFailure } from '../playback/PlaybackFailure';
 import { useTrackPlayback } from '../playback/useTrackPlayback';
 import { ChordChart } from './ChordChart';
+import { SongTransport } from './SongTransport';
 
 export function SongChordsView({
   records,
@@ -42,30 +41,8 @@ export function SongChordsView({
       isScrollable={false}
       footer={
         <>
-          {playback.status === 'failed' && (
-            <Notice
-              title="This song could not be played"
-              message="Its audio may no longer be on this phone."
-            />
-          )}
-          <View style={styles.transport}>
-            <PlayButton
-              title={track.title}
-              diameter={52}
-              isPlaying={playback.isPlaying}
-              onPress={playback.togglePlayback}
-            />
-            <View style={styles.waveform}>
-              <Waveform
-                levels={track.waveform}
-                height={44}
-                accessibilityLabel={`Waveform of ${track.title}`}
-                color="disabled"
-                playedColor="foreground"
-                playhead={playback.progress}
-              />
-            </View>
-          </View>
+          {playback.status === 'failed' && <PlaybackFailure />}
+          <SongTransport track={track} playback={playback} />
         </>
       }
     >
@@ -100,6 +77,4 @@ export function SongChordsView({
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.md },
   title: { marginTop: SPACING.md },
-  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  waveform: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '../../components/FadeIn';
-import { Notice } from '../../components/Notice';
 import { PlayButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
@@ -10,6 +9,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { Waveform } from '../../components/Waveform';
 import type { Track } from '../../repositories/track';
 import { LINE_WIDTH, MIN_TOUCH_SIZE, SPACING, useColors } from '../../theme';
+import { PlaybackFailure } from '../playback/PlaybackFailure';
 import { useTrackPlayback } from '../playback/useTrackPlayback';
 import { describeTrack } from './slotLabels';
 
@@ -37,12 +37,7 @@ export function SlotTrack({ track }: { readonly track: Track }): ReactElement {
         playedColor="foreground"
         playhead={isPlaying ? progress : undefined}
       />
-      {status === 'failed' && (
-        <Notice
-          title="This song could not be played"
-          message="Try again, or remove it and add it again."
-        />
-      )}
+      {status === 'failed' && <PlaybackFailure />}
     </FadeIn>
   );
 }

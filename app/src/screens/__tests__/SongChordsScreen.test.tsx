@@ -1,4 +1,8 @@
-import { openResults, pressControl } from '@akin/test/app/listeningSteps';
+import {
+  dragSlider,
+  openResults,
+  pressControl,
+} from '@akin/test/app/listeningSteps';
 import { pressButton } from '@akin/test/app/renderApp';
 import { act, screen } from '@testing-library/react-native';
 
@@ -27,6 +31,15 @@ it('plays from a tapped chord', async () => {
   await pressButton('F at 0:04');
 
   expect(audioPlayer.positionMs).toBe(4000);
+});
+
+it('plays from the position of a drag on the waveform', async () => {
+  const { audioPlayer } = await openSongChords();
+
+  await dragSlider('Position', 0.5);
+
+  await screen.findByRole('adjustable', { value: { text: '0:06' } });
+  expect(audioPlayer.positionMs).toBe(6000);
 });
 
 it('resumes from the paused position', async () => {
