@@ -1,54 +1,58 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import { findMaxIndex } from '../math/statistics';
 import {
-  ALIGNMENT_MARGIN_FRAME_COUNT,
-  ALIGNMENT_SOURCE_FRAME_COUNT,
+  runSegmentGraph,
+  type Alignment,
+  type ScoredAlignment,
+} from './alignment';
+import {
+  ALIGNMENT_GRAPH,
   BIN_CORRECTIONS,
+  COMPARISON_GRAPH,
   FRAME_CORRECTIONS,
   RELATIVE_SPEED_CORRECTIONS,
   SEGMENT_FRAME_COUNT,
   type Transform,
 } from './parameters';
-import {
-  BINS_PER_SEMITONE,
-  readFrames,
-  type SpectrogramPair,
-} from './spectrogram';
-
-/** Maps one segment of A onto B. */
-export interface Alignment extends Transform {
-  /** An integer. */
-  readonly centreFrameA: number;
-  readonly centreFrameB: number;
-}
+import { BINS_PER_SEMITONE, type SpectrogramPair } from './spectrogram';
 
 /** One frame of A, compared with the corresponding position in B. */
-export interface FrameComparison {
+export interface FrameComparison extends Transform {
   readonly frameA: number;
   readonly frameB: number;
-  readonly pitchShiftSemitones: number;
   /** Inner product of the two frames, from -1 to 1. */
   readonly similarity: number;
+  /** The same for their fluctuation above 6 Hz. That is faster than notes, so two performances differ in it. */
+  readonly detailSimilarity: number;
   /** Mean squared norm of the two frames: 1 if both are active, 0 if both are silent or steady. */
   readonly activity: number;
-  /** Correlation of B with the time derivative of A. It departs from 0 where B is early or late. */
-  readonly timingError: number;
   /** Mean absolute value of the denser frame, relative to its RMS: about 0.72 for a mix and 0.5 for pure tones. */
   readonly density: number;
 }
 
-export interface ScoredAlignment extends Alignment {
-  readonly score: number;
+/** Returns the alignment of the segment that is centred on `frame`. */
+export function getCentredAlignment(frame: FrameComparison): Alignment {
+  return {
+    centreFrameA: frame.frameA,
+    centreFrameB: frame.frameB,
+    pitchShiftSemitones: frame.pitchShiftSemitones,
+    speedRatio: frame.speedRatio,
+  };
 }
 
-type AlignmentOutputs = Record<
-  | 'correctionScores'
-  | 'similarities'
-  | 'activities'
-  | 'timingErrors'
-  | 'densities',
-  { readonly data: Float32Array }
->;
+/** Returns the mean of a similarity over the frames that are neither silent nor steady. */
+export function computeActiveMean(
+  frames: readonly FrameComparison[],
+  field: 'similarity' | 'detailSimilarity',
+): number {
+  let sum = 0;
+  let activeFrameCount = 0;
+  for (let index = 0; index < frames.length; index++) {
+    sum += frames[index][field];
+    activeFrameCount += frames[index].activity;
+  }
+  return sum / Math.max(1, activeFrameCount);
+}
 
 /** Returns the best alignment near `alignment`. Its score is a mean similarity, smoothed over time. */
 export async function refineAlignment(
@@ -56,7 +60,8 @@ export async function refineAlignment(
   alignment: Alignment,
   context: AnalysisContext,
 ): Promise<ScoredAlignment> {
-  const { correctionScores } = await runAlignmentGraph(
+  const { correctionScores } = await runSegmentGraph(
+    ALIGNMENT_GRAPH,
     pair,
     alignment,
     context,
@@ -86,40 +91,23 @@ export async function compareSegment(
   alignment: Alignment,
   context: AnalysisContext,
 ): Promise<FrameComparison[]> {
-  const outputs = await runAlignmentGraph(pair, alignment, context);
+  const outputs = await runSegmentGraph(
+    COMPARISON_GRAPH,
+    pair,
+    alignment,
+    context,
+  );
   return Array.from(outputs.similarities.data, (similarity, index) => {
     const offset = index - SEGMENT_FRAME_COUNT / 2;
     return {
       frameA: alignment.centreFrameA + offset,
       frameB: alignment.centreFrameB + offset / alignment.speedRatio,
       pitchShiftSemitones: alignment.pitchShiftSemitones,
+      speedRatio: alignment.speedRatio,
       similarity,
+      detailSimilarity: outputs.detailSimilarities.data[index],
       activity: outputs.activities.data[index],
-      timingError: outputs.timingErrors.data[index],
       density: outputs.densities.data[index],
     };
-  });
-}
-
-function runAlignmentGraph(
-  pair: SpectrogramPair,
-  { centreFrameA, centreFrameB, pitchShiftSemitones, speedRatio }: Alignment,
-  context: AnalysisContext,
-): Promise<AlignmentOutputs> {
-  const frameCountA = SEGMENT_FRAME_COUNT + 2 * ALIGNMENT_MARGIN_FRAME_COUNT;
-  const startFrameB =
-    Math.round(centreFrameB) - ALIGNMENT_SOURCE_FRAME_COUNT / 2;
-  return context.runModel<AlignmentOutputs>('shared_audio_alignment', {
-    framesA: readFrames(pair.a, centreFrameA - frameCountA / 2, frameCountA),
-    framesB: readFrames(pair.b, startFrameB, ALIGNMENT_SOURCE_FRAME_COUNT),
-    centreFrameB: {
-      data: Float32Array.of(centreFrameB - startFrameB),
-      dims: [1],
-    },
-    speedRatio: { data: Float32Array.of(speedRatio), dims: [1] },
-    binShift: {
-      data: Float32Array.of(pitchShiftSemitones * BINS_PER_SEMITONE),
-      dims: [1],
-    },
   });
 }

@@ -8,9 +8,9 @@ import chanceModel from './chanceModel.json';
 export const SHARED_AUDIO_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [2.2, 0],
-    [3.25, 20],
-    [3.5, 80],
+    [1.3, 0],
+    [1.75, 20],
+    [2, 80],
     [8, 90],
     [16, 97],
   ],

@@ -1,102 +1,109 @@
-import type { AnalysisContext } from '../inference/analysisContext';
 import { evaluateCurve, type Curve } from '../math/curve';
-import { computeMean } from '../math/statistics';
-import type { FrameComparison } from './alignSegment';
-import { SEGMENT_FRAME_COUNT } from './parameters';
+import { clamp } from '../math/statistics';
+import type { Recurrence } from './measureRecurrence';
+import type { Transform } from './parameters';
+import type { MatchSummary } from './summariseMatch';
 
-/** Evidence grows with length up to 4 s. Beyond that, a faithful cover would gain as much as a sample. */
-const WINDOW_FRAME_COUNT = 2 * SEGMENT_FRAME_COUNT;
-/** Deviations are measured between means over about one note. */
-const NOTE_FRAME_COUNT = 9;
+export type MatchMeasures = MatchSummary & Recurrence & Transform;
 
-/**
- * Penalty by the deviation of timing: a copy keeps its timing, and a performer does not.
- * Other sounds mixed over a sample cause a deviation of about 0.04.
- */
-const TIMING_PENALTY_CURVE: Curve = [
-  [0.055, 0],
-  [0.11, 0.15],
+const CHANCE_PATTERN_SIMILARITY = 0.055;
+/** Share that counts, by the pattern similarity beyond chance, relative to the similarity of the match. */
+const PATTERN_SHARE_CURVE: Curve = [
+  [0.1, 1],
+  [0.42, 0],
+];
+
+/** Penalties are in units of detail similarity. Pure tones have little to differ in. */
+const DENSITY_PENALTY_CURVE: Curve = [
+  [0.55, 0.8],
+  [0.6, 0.45],
+  [0.63, 0.06],
+  [0.68, 0],
+];
+/** One instrument in two tunes matches on some notes and not on the rest. */
+const UNEVENNESS_PENALTY_CURVE: Curve = [
+  [0.12, 0],
+  [0.3, 0.18],
+];
+/** A sample with rests is uneven too, but its notes do not recur. */
+const UNEVENNESS_WEIGHT_BY_NOTE_SIMILARITY: Curve = [
+  [0.16, 0],
   [0.2, 1],
 ];
-/** Penalty by the deviation of similarity. One sampled instrument in two tunes matches on some notes and not on the rest. */
-const UNEVENNESS_PENALTY_CURVE: Curve = [
-  [0.14, 0],
-  [0.26, 0.18],
+/** A synthesised note matches wherever the other track plays its pitch. */
+const NOTE_PENALTY_CURVE: Curve = [
+  [0.2, 0],
+  [0.4, 1],
 ];
-/** Similarity that two performances of the same notes can reach, by density. Pure tones have little else to differ in. */
-const PERFORMANCE_SIMILARITY_CURVE: Curve = [
-  [0.55, 0.8],
-  [0.6, 0.55],
-  [0.64, 0.14],
-  [0.68, 0.09],
-  [0.72, 0],
+/** Notes also recur within a sample of a synthesiser, so that penalty spares a match that is even and short. */
+const NOTE_WEIGHT_BY_UNEVENNESS: Curve = [
+  [0.18, 0],
+  [0.28, 1],
 ];
+const NOTE_WEIGHT_BY_ACTIVE_MS: Curve = [
+  [5000, 0],
+  [8000, 1],
+];
+
+/** Lower bound of the similarity of the notes in a copy. A few notes can be very close by chance. */
+const MIN_COPY_SIMILARITY_BY_ACTIVE_MS: Curve = [
+  [4000, 0.63],
+  [8000, 0.42],
+];
+/** A copy counts in full from this far above that bound. */
+const COPY_SIMILARITY_MARGIN = 0.06;
+const MAX_COPY_SHIFT_SEMITONES = 0.6;
+const COPY_SPEED_TOLERANCE = 0.015;
 
 /**
- * Returns the evidence that `frames` hold one recording and not two performances
- * of the same notes: about 0.1 by chance, and 1 for 4 s of identical audio.
+ * Returns the evidence that a match holds one recording: about 0.05 by chance, and 1 for
+ * 4 s of identical audio. Two tracks that trigger the same drum samples or synthesiser
+ * also share detail, so the part that those explain is removed, unless the match is a copy.
  */
-export async function computeMatchStatistic(
-  frames: readonly FrameComparison[],
-  context: AnalysisContext,
-): Promise<number> {
+export function computeMatchStatistic(match: MatchMeasures): number {
+  const recordingShare = getPatternShare(match) * getNoteShare(match);
+  return match.evidence * Math.max(recordingShare, getCopyShare(match));
+}
+
+/** Returns 0 for programmed drums, which match about as well one beat or half a bar later. */
+function getPatternShare(match: MatchMeasures): number {
+  const excess = match.patternSimilarity - CHANCE_PATTERN_SIMILARITY;
+  return match.similarity > 0
+    ? evaluateCurve(PATTERN_SHARE_CURVE, excess / match.similarity)
+    : 0;
+}
+
+/** Returns the share of the detail similarity that replayed notes do not explain. */
+function getNoteShare(match: MatchMeasures): number {
+  const noteWeight = Math.max(
+    evaluateCurve(NOTE_WEIGHT_BY_UNEVENNESS, match.unevenness),
+    evaluateCurve(NOTE_WEIGHT_BY_ACTIVE_MS, match.activeMs),
+  );
+  const unevennessWeight = evaluateCurve(
+    UNEVENNESS_WEIGHT_BY_NOTE_SIMILARITY,
+    match.noteSimilarity,
+  );
   const penalty =
-    evaluateCurve(
-      TIMING_PENALTY_CURVE,
-      computeNoteDeviation(frames, 'timingError'),
-    ) +
-    evaluateCurve(
-      UNEVENNESS_PENALTY_CURVE,
-      computeNoteDeviation(frames, 'similarity'),
+    evaluateCurve(DENSITY_PENALTY_CURVE, match.density) +
+    evaluateCurve(UNEVENNESS_PENALTY_CURVE, match.unevenness) *
+      unevennessWeight +
+    evaluateCurve(NOTE_PENALTY_CURVE, match.noteSimilarity) * noteWeight;
+  return penalty < match.detailSimilarity
+    ? 1 - penalty / match.detailSimilarity
+    : 0;
+}
+
+/** Returns 1 if nearly every note matches closely. A copy may be out of tune, but is not in another key or tempo. */
+function getCopyShare(match: MatchMeasures): number {
+  const isUnchanged =
+    Math.abs(match.pitchShiftSemitones) <= MAX_COPY_SHIFT_SEMITONES &&
+    [1, 2 ** (match.pitchShiftSemitones / 12)].some(
+      speedRatio =>
+        Math.abs(match.speedRatio - speedRatio) <= COPY_SPEED_TOLERANCE,
     );
-  const lastStartIndex = Math.max(0, frames.length - WINDOW_FRAME_COUNT);
-  let statistic = 0;
-  for (
-    let startIndex = 0;
-    startIndex <= lastStartIndex;
-    startIndex += SEGMENT_FRAME_COUNT
-  ) {
-    const window = frames.slice(startIndex, startIndex + WINDOW_FRAME_COUNT);
-    statistic = Math.max(statistic, computeWindowStatistic(window, penalty));
-    await context.yieldIfNeeded();
-  }
-  return statistic;
-}
-
-function computeWindowStatistic(
-  frames: readonly FrameComparison[],
-  penalty: number,
-): number {
-  let similaritySum = 0;
-  let densitySum = 0;
-  let activeFrameCount = Number.EPSILON;
-  for (const { similarity, density, activity } of frames) {
-    similaritySum += similarity;
-    densitySum += density * activity;
-    activeFrameCount += activity;
-  }
-  const baseline = evaluateCurve(
-    PERFORMANCE_SIMILARITY_CURVE,
-    densitySum / activeFrameCount,
-  );
-  const similarity =
-    (similaritySum / activeFrameCount - baseline) / (1 - baseline);
-  return (
-    (similarity - penalty) * Math.sqrt(activeFrameCount / WINDOW_FRAME_COUNT)
-  );
-}
-
-/** Standard deviation of `field` from note to note. */
-function computeNoteDeviation(
-  frames: readonly FrameComparison[],
-  field: keyof FrameComparison,
-): number {
-  const noteCount = Math.floor(frames.length / NOTE_FRAME_COUNT);
-  const noteErrors = new Float64Array(noteCount);
-  for (let index = 0; index < noteCount * NOTE_FRAME_COUNT; index++) {
-    noteErrors[Math.floor(index / NOTE_FRAME_COUNT)] +=
-      frames[index][field] / NOTE_FRAME_COUNT;
-  }
-  const mean = computeMean(noteErrors);
-  return Math.sqrt(computeMean(noteErrors.map(error => (error - mean) ** 2)));
+  const margin =
+    match.similarity -
+    2 * match.unevenness -
+    evaluateCurve(MIN_COPY_SIMILARITY_BY_ACTIVE_MS, match.activeMs);
+  return isUnchanged ? clamp(margin / COPY_SIMILARITY_MARGIN, 0, 1) : 0;
 }

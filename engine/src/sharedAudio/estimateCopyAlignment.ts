@@ -1,6 +1,6 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import { findMaxIndex } from '../math/statistics';
-import type { Alignment } from './alignSegment';
+import type { Alignment } from './alignment';
 import { listPeaks, PEAK_BIN_COUNT } from './peaks';
 import { getFrameCount, type SharedAudioFeatures } from './spectrogram';
 

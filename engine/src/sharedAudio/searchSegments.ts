@@ -1,43 +1,22 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import type { Alignment, ScoredAlignment } from './alignSegment';
+import type { Alignment, ScoredAlignment } from './alignment';
 import {
   BLOCK_HOP_FRAME_COUNT,
   BLOCK_MARGIN_FRAME_COUNT,
-  COMBINED_TRANSFORMS,
-  MATCHES_PER_TRANSFORM,
+  MATCHES_PER_GROUP,
   SEGMENT_FRAME_COUNT,
-  SINGLE_TRANSFORMS,
-  type Transform,
+  TRANSFORM_GROUPS,
 } from './parameters';
-import {
-  FRAME_DURATION_MS,
-  getFrameCount,
-  readFrames,
-  type SpectrogramPair,
-} from './spectrogram';
+import { getFrameCount, readFrames, type SpectrogramPair } from './spectrogram';
 
 const MAX_RESULT_COUNT = 512;
+/** Unchanged audio is the likeliest of the transforms, so it ranks above their chance matches. */
+const UNCHANGED_SCORE_GAIN = 1.2;
 /** These bound the time and memory of one graph run. */
-const MAX_TILE_SEGMENT_COUNT = 64;
+const MAX_TILE_SEGMENT_COUNT = 32;
 const MAX_TILE_BLOCK_COUNT = 48;
-/** A run needs at least `MATCHES_PER_TRANSFORM` pairs of a segment and a block. */
-const MIN_TILE_LENGTH = Math.ceil(Math.sqrt(MATCHES_PER_TRANSFORM));
-/** Combined transforms double the quadratic cost, so they are searched up to the size of two 6-minute tracks. */
-const MAX_COMBINED_SEARCH_CELL_COUNT = (360_000 / FRAME_DURATION_MS) ** 2;
-
-interface SearchGraph {
-  readonly modelName: string;
-  readonly transforms: readonly Transform[];
-}
-
-const SINGLE_SEARCH: SearchGraph = {
-  modelName: 'shared_audio_single_search',
-  transforms: SINGLE_TRANSFORMS,
-};
-const COMBINED_SEARCH: SearchGraph = {
-  modelName: 'shared_audio_combined_search',
-  transforms: COMBINED_TRANSFORMS,
-};
+/** A run needs at least `MATCHES_PER_GROUP` pairs of a segment and a block. */
+const MIN_TILE_LENGTH = Math.ceil(Math.sqrt(MATCHES_PER_GROUP));
 
 /** Consecutive segments of A or blocks of B. */
 interface Tile {
@@ -45,7 +24,7 @@ interface Tile {
   readonly frameCount: number;
 }
 
-interface SearchRun extends SearchGraph {
+interface SearchRun {
   readonly tileA: Tile;
   readonly tileB: Tile;
 }
@@ -71,10 +50,6 @@ export async function searchSegments(
 }
 
 function listSearchRuns(frameCountA: number, frameCountB: number): SearchRun[] {
-  const graphs =
-    frameCountA * frameCountB <= MAX_COMBINED_SEARCH_CELL_COUNT
-      ? [SINGLE_SEARCH, COMBINED_SEARCH]
-      : [SINGLE_SEARCH];
   const tilesA = listTiles(
     frameCountA,
     SEGMENT_FRAME_COUNT,
@@ -85,9 +60,7 @@ function listSearchRuns(frameCountA: number, frameCountB: number): SearchRun[] {
     BLOCK_HOP_FRAME_COUNT,
     MAX_TILE_BLOCK_COUNT,
   );
-  return graphs.flatMap(graph =>
-    tilesA.flatMap(tileA => tilesB.map(tileB => ({ ...graph, tileA, tileB }))),
-  );
+  return tilesA.flatMap(tileA => tilesB.map(tileB => ({ tileA, tileB })));
 }
 
 /** Covers a track with equal tiles, each of at most `maxHopCount` hops. */
@@ -108,23 +81,31 @@ function listTiles(
 
 async function runSearchGraph(
   pair: SpectrogramPair,
-  { modelName, transforms, tileA, tileB }: SearchRun,
+  { tileA, tileB }: SearchRun,
   context: AnalysisContext,
 ): Promise<ScoredAlignment[]> {
-  const { scores, cells, frameOffsets } = await context.runModel(modelName, {
-    framesA: readFrames(pair.a, tileA.startFrame, tileA.frameCount),
-    framesB: readFrames(
-      pair.b,
-      tileB.startFrame - BLOCK_MARGIN_FRAME_COUNT,
-      tileB.frameCount + BLOCK_HOP_FRAME_COUNT,
-    ),
-  });
+  const { scores, cells, frameOffsets } = await context.runModel(
+    'shared_audio_search',
+    {
+      framesA: readFrames(pair.a, tileA.startFrame, tileA.frameCount),
+      framesB: readFrames(
+        pair.b,
+        tileB.startFrame - BLOCK_MARGIN_FRAME_COUNT,
+        tileB.frameCount + BLOCK_HOP_FRAME_COUNT,
+      ),
+    },
+  );
   const segmentCount = tileA.frameCount / SEGMENT_FRAME_COUNT;
+  const blockCount = tileB.frameCount / BLOCK_HOP_FRAME_COUNT;
   return Array.from(scores.data, (score, index) => {
-    const { pitchShiftSemitones, speedRatio } =
-      transforms[Math.floor(index / MATCHES_PER_TRANSFORM)];
+    const { pitchShiftsSemitones, speedRatio } =
+      TRANSFORM_GROUPS[Math.floor(index / MATCHES_PER_GROUP)];
     const segmentIndex = cells.data[index] % segmentCount;
-    const blockIndex = Math.floor(cells.data[index] / segmentCount);
+    const row = Math.floor(cells.data[index] / segmentCount);
+    const blockIndex = row % blockCount;
+    const pitchShiftSemitones =
+      pitchShiftsSemitones[Math.floor(row / blockCount)];
+    const isUnchanged = pitchShiftSemitones === 0 && speedRatio === 1;
     return {
       centreFrameA:
         tileA.startFrame + (segmentIndex + 0.5) * SEGMENT_FRAME_COUNT,
@@ -134,7 +115,7 @@ async function runSearchGraph(
         frameOffsets.data[index],
       pitchShiftSemitones,
       speedRatio,
-      score,
+      score: isUnchanged ? UNCHANGED_SCORE_GAIN * score : score,
     };
   });
 }

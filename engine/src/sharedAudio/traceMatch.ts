@@ -1,19 +1,26 @@
 import type { AnalysisContext } from '../inference/analysisContext';
-import { clamp } from '../math/statistics';
+import { evaluateCurve, type Curve } from '../math/curve';
+import type { Alignment, ScoredAlignment } from './alignment';
 import {
   compareSegment,
+  getCentredAlignment,
   refineAlignment,
-  type Alignment,
   type FrameComparison,
-  type ScoredAlignment,
 } from './alignSegment';
 import { SEGMENT_FRAME_COUNT } from './parameters';
 import { getFrameCount, type SpectrogramPair } from './spectrogram';
 
-/** A frame belongs to a match above this fraction of the seed's score, within the two limits below. */
-const RELATIVE_SIMILARITY_THRESHOLD = 0.5;
-const MIN_SIMILARITY_THRESHOLD = 0.06;
-const MAX_SIMILARITY_THRESHOLD = 0.14;
+/** Similarity above which a frame belongs to a match, by the score of its seed. A buried sample fades in and out, and a bare one does not. */
+const THRESHOLD_CURVE: Curve = [
+  [0.13, 0.04],
+  [0.33, 0.1],
+  [0.45, 0.1],
+  [0.55, 0.17],
+  [0.8, 0.2],
+];
+/** Pure tones match more by chance, so the threshold is higher for a frame below this density. */
+const MAX_SPARSE_DENSITY = 0.66;
+const SPARSE_THRESHOLD_INCREASE = 0.08;
 /** A refinement with a lower score may follow noise, so the previous alignment is continued instead. */
 const MIN_TRACKING_SCORE = 0.15;
 /** Differing frames that a segment may have on balance. Without them, faint noise in a shared pause would end a match. */
@@ -34,10 +41,9 @@ export async function traceMatch(
   if (frames.length === 0 || frames.length > MAX_RETRACED_FRAME_COUNT) {
     return frames;
   }
-  const { frameA, frameB } = frames[Math.floor(frames.length / 2)];
   const centredSeed = await refineAlignment(
     pair,
-    { ...seed, centreFrameA: frameA, centreFrameB: frameB },
+    getCentredAlignment(frames[Math.floor(frames.length / 2)]),
     context,
   );
   return traceFromSeed(pair, centredSeed, context);
@@ -48,11 +54,7 @@ async function traceFromSeed(
   seed: ScoredAlignment,
   context: AnalysisContext,
 ): Promise<FrameComparison[]> {
-  const threshold = clamp(
-    RELATIVE_SIMILARITY_THRESHOLD * seed.score,
-    MIN_SIMILARITY_THRESHOLD,
-    MAX_SIMILARITY_THRESHOLD,
-  );
+  const threshold = evaluateCurve(THRESHOLD_CURVE, seed.score);
   const earlierSegments = await extendMatch(pair, seed, -1, threshold, context);
   const seedSegment = await compareSegment(pair, seed, context);
   const laterSegments = await extendMatch(pair, seed, 1, threshold, context);
@@ -116,7 +118,10 @@ function overlapsBothTracks(
 
 /** Positive for a matching frame, negative for a differing one, and 0 where both tracks are silent. */
 function getExcess(frame: FrameComparison, threshold: number): number {
-  return frame.similarity - threshold * frame.activity;
+  const similarity = (frame.similarity + frame.detailSimilarity) / 2;
+  const increase =
+    frame.density < MAX_SPARSE_DENSITY ? SPARSE_THRESHOLD_INCREASE : 0;
+  return similarity - (threshold + increase) * frame.activity;
 }
 
 /** Returns the consecutive frames with the largest total excess (Kadane's algorithm). */

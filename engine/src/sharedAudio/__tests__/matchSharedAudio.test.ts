@@ -8,7 +8,6 @@ import {
   mixAudio,
   spliceAudio,
 } from '@akin/test/audio/editing';
-import { context, prepareTestSignal } from '@akin/test/audio/engine';
 import { sliceSeconds } from '@akin/test/audio/measurements';
 import {
   createNoise,
@@ -17,37 +16,12 @@ import {
   synthesiseSong,
 } from '@akin/test/audio/synthesis';
 
-import {
-  extractSharedAudio,
-  matchSharedAudio,
-  SHARED_AUDIO_CALIBRATION,
-} from '..';
-import { scoreMatch } from '../../calibration/scoreMatch';
 import { SAMPLE_RATE_HZ } from '../../signal/signal';
+import { matchBounds, scoreAudio } from './scoreAudio';
 
 const source = synthesiseSong(SONG_IN_A_MINOR);
 const otherSong = synthesiseSong(SONG_IN_E_FLAT_MAJOR);
 const sample = sliceSeconds(source, 5.3, 9.3);
-
-async function scoreAudio(samplesA: Float32Array, samplesB: Float32Array) {
-  const match = await matchSharedAudio(
-    await extractSharedAudio(await prepareTestSignal(samplesA), context),
-    await extractSharedAudio(await prepareTestSignal(samplesB), context),
-    context,
-  );
-  return match && scoreMatch(match, SHARED_AUDIO_CALIBRATION);
-}
-
-/** Matches a span whose four bounds are within 500 ms of the given ones, which are in seconds. */
-function matchBounds([aStart, aEnd]: number[], [bStart, bEnd]: number[]) {
-  const matchTime = (seconds: number) => expect.closeTo(1000 * seconds, -3);
-  return expect.objectContaining({
-    aStartMs: matchTime(aStart),
-    aEndMs: matchTime(aEnd),
-    bStartMs: matchTime(bStart),
-    bEndMs: matchTime(bEnd),
-  });
-}
 
 function transformAudio(
   samples: Float32Array,
@@ -90,11 +64,11 @@ describe('a sample', () => {
   });
 
   it.each(['lowpass=800', 'highpass=1500'])(
-    'is located after the filter %s',
+    'is located under another song after the filter %s',
     async filter => {
       const { spans } = await scoreAudio(
         source,
-        spliceAudio(otherSong, filterAudio(sample, filter), 11),
+        mixAudio(otherSong, filterAudio(sample, filter), 11),
       );
 
       expect(spans).toEqual([matchBounds([5.3, 9.3], [11, 15])]);
@@ -205,13 +179,13 @@ describe('tracks that share no audio', () => {
       'a plain melody',
       { ...SONG_IN_A_MINOR, chords: undefined, drums: undefined },
     ],
-  ])('score under 10 for two performances of %s', async (_, arrangement) => {
+  ])('score 0 for two performances of %s', async (_, arrangement) => {
     const score = await scoreAudio(
       synthesiseSong({ ...arrangement, seed: 3 }),
       synthesiseSong({ ...arrangement, seed: 4 }),
     );
 
-    expect(score.value).toBeLessThan(10);
+    expect(score.value).toBe(0);
   });
 
   it('score 0 when their pauses coincide', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@akin/engine/src/sharedAudio/spectrogram';
 import { HALF_SAMPLE_RATE_HZ } from '@akin/engine/src/signal/signal';
 
+import { addFilterbank } from '../filterbank';
 import type { GraphBuilder, Value } from '../graphBuilder';
 import { addMagnitudeSpectrum, addSamplesInput } from '../spectrum';
 import {
@@ -66,22 +67,27 @@ function addLogFrequencyMagnitudes(
   graph: GraphBuilder,
   spectrum: Value,
 ): Value {
-  const filterbank = graph.addConstant(
-    [BIN_COUNT, DFT_BIN_COUNT],
-    (bin, dftBin) => {
-      const frequencyHz = getBinFrequencyHz(bin);
-      const spacingHz = getBinFrequencyHz(bin + 1) - frequencyHz;
-      return (
-        (frequencyHz / LOWEST_FREQUENCY_HZ) ** TILT_EXPONENT *
-        getTriangleWeight(
-          dftBin - frequencyHz / DFT_BIN_WIDTH_HZ,
-          Math.max(1, spacingHz / DFT_BIN_WIDTH_HZ),
-        )
-      );
-    },
+  const filters = Array.from({ length: BIN_COUNT }, (_row, bin) =>
+    Array.from({ length: DFT_BIN_COUNT }, (_column, dftBin) =>
+      getFilterWeight(bin, dftBin),
+    ),
   );
-  const magnitudes = graph.addNode('MatMul', [filterbank, spectrum]);
-  return graph.addNode('Reshape', [magnitudes, [1, 1, BIN_COUNT, -1]]);
+  return graph.addNode('Reshape', [
+    addFilterbank(graph, filters, spectrum),
+    [1, 1, BIN_COUNT, -1],
+  ]);
+}
+
+function getFilterWeight(bin: number, dftBin: number): number {
+  const frequencyHz = getBinFrequencyHz(bin);
+  const spacingHz = getBinFrequencyHz(bin + 1) - frequencyHz;
+  return (
+    (frequencyHz / LOWEST_FREQUENCY_HZ) ** TILT_EXPONENT *
+    getTriangleWeight(
+      dftBin - frequencyHz / DFT_BIN_WIDTH_HZ,
+      Math.max(1, spacingHz / DFT_BIN_WIDTH_HZ),
+    )
+  );
 }
 
 /** The local RMS of `detail`, with floors for steady and for silent regions. */
@@ -109,7 +115,7 @@ function addSpectrogramOutputs(graph: GraphBuilder, whitened: Value): void {
     graph.addNode('Transpose', [
       graph.addNode('Reshape', [whitened, [BIN_COUNT, -1]]),
     ]),
-    { axis: 1, minNorm: MIN_ACTIVE_FRAME_NORM },
+    MIN_ACTIVE_FRAME_NORM,
   );
   const scaled = graph.addNode('Mul', [frames, QUANTISATION_SCALE]);
   graph.addOutput(
