@@ -29,6 +29,7 @@ export async function extractMelody(
   const contour = await buildContour(await poolSteps(lead, context), context);
   await context.yieldIfNeeded();
   const pitches = getVoicedPitches(lead);
+  await context.yieldIfNeeded();
   const hasMelody = await detectMelody(pitches, lead.instrumentShare, context);
   return {
     hasMelody,

@@ -1,4 +1,4 @@
-"""The lead-melody network, and the peak picking that is exported with it."""
+"""The lead-melody network."""
 
 import math
 from typing import cast
@@ -26,7 +26,6 @@ _HARMONICS_BY_CHANNEL = (
 _SOURCE_COUNT = 2
 # Fine bins and frames per coarse cell.
 _STRIDE = (BINS_PER_SEMITONE, 2)
-_MIN_PROBABILITY = 1e-6
 
 
 class LeadNetwork(nn.Module):
@@ -58,8 +57,13 @@ class LeadNetwork(nn.Module):
 
         The sources are the voice and the lead instrument. The last class is a rest.
         """
-        fine = self.fine_layers(self._stack_harmonics(spectrogram))
-        coarse = self.downsampling(fine) + self.register_embedding
+        harmonics = list_spectrogram_rows(spectrogram)[:, self.harmonic_rows]
+        fine = self.fine_layers(harmonics.contiguous(memory_format=torch.channels_last))
+        return self.add_context(self.fine_head(fine), self.downsampling(fine))
+
+    def add_context(self, fine_logits: Tensor, coarse: Tensor) -> Tensor:
+        """Run the coarse layers, and add their pitch and rest logits to `fine_logits`."""
+        coarse = coarse + self.register_embedding
         for layer in self.coarse_layers[:-1]:
             coarse = coarse + layer(coarse)
         with torch.autocast("cpu", enabled=False):
@@ -70,31 +74,14 @@ class LeadNetwork(nn.Module):
 
         coarse_logits = functional.interpolate(self.coarse_head(coarse), scale_factor=_STRIDE)
         rest_logits = functional.interpolate(self.rest_head(context), scale_factor=(1, _STRIDE[1]))
-        return torch.cat([self.fine_head(fine) + coarse_logits, rest_logits], dim=2)
-
-    def _stack_harmonics(self, spectrogram: Tensor) -> Tensor:
-        standardised = (spectrogram.float() - _CHANNEL_MEANS) * _CHANNEL_SCALES
-        # Harmonics above the spectrogram read the padding.
-        rows = functional.pad(standardised, (0, 0, 0, 1)).flatten(1, 2)
-        return rows[:, self.harmonic_rows].contiguous(memory_format=torch.channels_last)
+        return torch.cat([fine_logits + coarse_logits, rest_logits], dim=2)
 
 
-class LeadModel(nn.Module):
-    """The exported model, which reduces the outputs of `network` to a few values per frame."""
-
-    def __init__(self, network: LeadNetwork) -> None:
-        super().__init__()
-        self.network = network
-
-    def forward(self, spectrogram: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the most probable MIDI pitch and its probability, each as `[frame, source]`."""
-        probabilities = self.network(spectrogram[None])[0].permute(2, 0, 1).softmax(dim=2)[..., :-1]
-        peak_bins = probabilities.argmax(dim=2, keepdim=True)
-        padded = functional.pad(probabilities, (1, 1))
-        lower, centre, upper = (padded.gather(2, peak_bins + offset) for offset in range(3))
-        masses = lower + centre + upper + _MIN_PROBABILITY
-        pitches = LOWEST_PITCH + (peak_bins + (upper - lower) / masses) / BINS_PER_SEMITONE
-        return pitches[..., 0], masses[..., 0]
+def list_spectrogram_rows(spectrogram: Tensor) -> Tensor:
+    """Standardise `spectrogram` as `[batch, row, frame]`, for indexing with `harmonic_rows`."""
+    standardised = (spectrogram.float() - _CHANNEL_MEANS) * _CHANNEL_SCALES
+    # Harmonics above the spectrogram read the padding.
+    return functional.pad(standardised, (0, 0, 0, 1)).flatten(1, 2)
 
 
 def _list_harmonic_rows() -> Tensor:

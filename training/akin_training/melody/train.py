@@ -10,8 +10,9 @@ from torch.nn import functional
 
 from akin_training.export import export_model
 from akin_training.melody.dataset import EXAMPLE_FRAME_COUNT, FRAMING, Example, load_example
+from akin_training.melody.inference import LeadModel
 from akin_training.melody.mixes import create_mix
-from akin_training.melody.network import BIN_PITCHES, SPECTROGRAM_BIN_COUNT, LeadModel, LeadNetwork
+from akin_training.melody.network import BIN_PITCHES, SPECTROGRAM_BIN_COUNT, LeadNetwork
 from akin_training.melody.plain_mixes import create_plain_mix
 from akin_training.muon import create_muon_schedules
 from akin_training.songs.corpus import render_corpus
