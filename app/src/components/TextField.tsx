@@ -8,8 +8,8 @@ import {
   TYPOGRAPHY,
   useColors,
 } from '../theme';
+import { Notice } from './Notice';
 import { DEFAULT_MAX_FONT_SCALE, Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly label: string;
@@ -22,7 +22,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  useAnnouncement(error);
 
   return (
     <View>
@@ -42,9 +41,9 @@ export function TextField({
         {...inputProps}
       />
       {error ? (
-        <Text role="alert" style={styles.error}>
-          {error}
-        </Text>
+        <View style={styles.error}>
+          <Notice title={error} />
+        </View>
       ) : null}
     </View>
   );

@@ -37,6 +37,10 @@ export function useSlotTrack(slot: SlotName): Loaded<Track> {
   return useTrack(content.status === 'filled' ? content.trackId : null);
 }
 
+export function useIsSlotImporting(slot: SlotName): boolean {
+  return useRecoilValue(slotContentState(slot)).status === 'importing';
+}
+
 /** True for a recording that no comparison or check keeps, and while that is not yet known. */
 export function useHasUnsavedRecording(slot: SlotName): boolean {
   const { storageCleaner } = useServices();

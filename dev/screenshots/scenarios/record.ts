@@ -84,7 +84,7 @@ export const recordScenarios: Scenario[] = [
       await captureState('stopped');
       await pressButton('Close');
       await captureState('discard-confirmation');
-      await pressButton('Go back');
+      await pressButton('Cancel');
 
       await recordAgain(15_000, -44);
       await pressButton('Stop');

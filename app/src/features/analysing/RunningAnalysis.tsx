@@ -23,15 +23,20 @@ export function RunningAnalysis({
   run,
 }: RunningAnalysisProps): ReactElement {
   const { comparisonService } = useServices();
-  const gap = useIsSmallScreen() ? SPACING.xs : SPACING.lg;
+  const isSmallScreen = useIsSmallScreen();
+  const gap = isSmallScreen ? SPACING.xs : SPACING.lg;
   const tracks = [trackA, trackB];
+  // A small phone needs the space for the last stage.
+  const runningNote = isSmallScreen
+    ? undefined
+    : 'Running on this phone. No connection needed.';
 
   return (
     <AnalysingLayout
       footerNote={
         run.status === 'queued'
           ? 'Waiting for another comparison to finish.'
-          : 'Running on this phone. No connection needed.'
+          : runningNote
       }
       footer={
         <Button

@@ -54,7 +54,7 @@ export function CheckForm({
       return 'Add the song that you want to check.';
     }
     if (!hasConsent) {
-      return 'Tick the box under your balance to continue.';
+      return 'Tick the box to allow the upload.';
     }
     return isSoloMelody === undefined
       ? 'Listening to the song on this phone…'
@@ -84,13 +84,10 @@ export function CheckForm({
         />
       }
     >
-      <PageTitle
-        title={
-          isSmallScreen
-            ? 'Find similar songs'
-            : 'Find released songs\nthat sound like yours'
-        }
-      />
+      {/* A small phone needs the space to show the consent box. */}
+      {!isSmallScreen && (
+        <PageTitle title={'Find released songs\nthat sound like yours'} />
+      )}
       <View style={styles.form}>
         {children}
         {isSoloMelody && (

@@ -24,7 +24,7 @@ export function PairCheckForm({
       track={track}
       isSoloMelody={records.result[`track${side}`].isSoloMelody}
     >
-      <View style={styles.tabs}>
+      <View style={!isSmallScreen && styles.underTitle}>
         <SideTabs value={side} onValueChange={setSide} />
       </View>
       <View style={styles.song}>
@@ -44,6 +44,6 @@ export function PairCheckForm({
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginTop: -12 },
+  underTitle: { marginTop: -12 },
   song: { gap: SPACING.xs },
 });

@@ -51,7 +51,7 @@ export function SongNameRow({
   }
   const isFinished = step === 'finished';
   const detail = isFinished
-    ? 'No recording in the catalogue matches it.'
+    ? `Nothing in the catalogue matches “${track.title}”.`
     : describeTrack(track);
   return (
     <FactRow label={label} trailing={step === 'working' && <Spinner />}>

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useServices } from '../../state/services';
 import { useCoverCheckSetting } from '../../state/settings';
-import { useSlotTrack } from '../../state/songSlots';
+import { useIsSlotImporting, useSlotTrack } from '../../state/songSlots';
 import { useAsyncAction, type AsyncAction } from '../../state/useAsyncAction';
 
 interface NewComparison {
@@ -19,8 +19,14 @@ export function useNewComparison(): NewComparison {
   const { comparisonService } = useServices();
   const trackA = useSlotTrack('A');
   const trackB = useSlotTrack('B');
+  const isImportingA = useIsSlotImporting('A');
+  const isImportingB = useIsSlotImporting('B');
   const [coverCheck, setCoverCheck] = useCoverCheckSetting();
   const isReady = Boolean(trackA && trackB);
+  const nextStep = describeNextStep(
+    Boolean(trackA) || isImportingA,
+    Boolean(trackB) || isImportingB,
+  );
 
   const start = useAsyncAction(async () => {
     if (trackA && trackB) {
@@ -38,7 +44,7 @@ export function useNewComparison(): NewComparison {
   });
 
   return {
-    hint: `${describeNextStep(Boolean(trackA), Boolean(trackB))} Nothing is uploaded.`,
+    hint: `${nextStep} Nothing is uploaded.`,
     isReady,
     areTracksIdentical: isReady && trackA?.sha256 === trackB?.sha256,
     coverCheck,

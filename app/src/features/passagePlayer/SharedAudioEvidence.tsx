@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { EvidenceHeader } from './EvidenceHeader';
 import type { EvidenceProps } from './evidenceProps';
 import {
+  formatDuration,
   formatPitchChange,
-  formatSeconds,
   formatSpeedChange,
 } from './passageDescriptions';
 
@@ -27,7 +27,7 @@ export function SharedAudioEvidence({
         label="Length"
         trailing={
           <Text variant="figure">
-            {formatSeconds(passage.aEndMs - passage.aStartMs)}
+            {formatDuration(passage.aEndMs - passage.aStartMs)}
           </Text>
         }
       >

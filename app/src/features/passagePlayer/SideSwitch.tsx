@@ -12,7 +12,7 @@ const OPTIONS: readonly {
   shortLabel?: string;
   changes: Partial<MixSettings>;
 }[] = [
-  { label: 'A then B', shortLabel: 'A, B', changes: { mode: 'sequence' } },
+  { label: 'A then B', shortLabel: 'A→B', changes: { mode: 'sequence' } },
   { label: 'A', changes: { mode: 'single', side: 'A' } },
   { label: 'B', changes: { mode: 'single', side: 'B' } },
 ];

@@ -4,8 +4,12 @@ import { formatCount, type Passage } from '@akin/engine';
 const MIN_DETUNE_CENTS = 10;
 const MIN_OFFSET_MS = 50;
 
-export function formatSeconds(durationMs: number): string {
-  return `${(durationMs / 1000).toFixed(1)} s`;
+/** Formats a length of time as `4.6 s` or, from a minute, as `3 min 7 s`. */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  return seconds < 60
+    ? `${(durationMs / 1000).toFixed(1)} s`
+    : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
 
 /** States the transposition and the time offset: `B is 2 semitones higher (+2) and 30.0 s later.` */
@@ -19,7 +23,7 @@ export function describeRelation({
   const offset =
     Math.abs(offsetMs) < MIN_OFFSET_MS
       ? 'at the same time'
-      : `${formatSeconds(Math.abs(offsetMs))} ${offsetMs > 0 ? 'later' : 'earlier'}`;
+      : `${formatDuration(Math.abs(offsetMs))} ${offsetMs > 0 ? 'later' : 'earlier'}`;
   if (kind === 'rhythm') {
     return `B plays it ${offset}.`;
   }

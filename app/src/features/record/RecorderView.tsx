@@ -106,7 +106,7 @@ export function RecorderView({
         isVisible={pendingDiscard !== null}
         title="Discard this take?"
         message="You have not kept it, so it will be deleted."
-        cancelLabel="Go back"
+        cancelLabel="Cancel"
         confirmLabel="Discard"
         onCancel={() => setPendingDiscard(null)}
         onConfirm={() => {

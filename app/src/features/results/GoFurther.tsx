@@ -20,7 +20,7 @@ export function GoFurther({
       />
       <ListRow
         title="Catalogue check (Track A or B)"
-        subtitle="Find released songs like it · 1 check"
+        subtitle="Finds similar released songs · 1 check"
         onPress={() => navigation.navigate('CatalogueCheck', { comparisonId })}
       />
     </>

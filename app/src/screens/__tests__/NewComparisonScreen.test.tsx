@@ -44,6 +44,15 @@ it('shows the length and format of a chosen file', async () => {
   expect(screen.getByText('0:12 · WAV')).toBeOnTheScreen();
 });
 
+it('asks only for the other song while one is importing', async () => {
+  const phone = await openNewComparison();
+  phone.filePicker.pickAudioFile = () => new Promise(() => {});
+
+  await pressButton('Choose file for song A');
+
+  expect(screen.getByText(/^Add song B to compare/)).toBeOnTheScreen();
+});
+
 it('leaves the slot empty when the picker is cancelled', async () => {
   await openNewComparison();
 

@@ -216,7 +216,7 @@ describe('a finished take', () => {
     await recordTake();
 
     await pressButton('Close');
-    await pressButton('Go back');
+    await pressButton('Cancel');
 
     expect(screen.getByLabelText('Keep')).toBeEnabled();
   });

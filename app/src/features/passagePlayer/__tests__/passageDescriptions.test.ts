@@ -20,6 +20,7 @@ it.each([
     'B is at the same pitch and at the same time.',
   ],
   [{ kind: 'rhythm', bStartMs: 6000 }, 'B plays it 4.0 s later.'],
+  [{ kind: 'rhythm', bStartMs: 189_300 }, 'B plays it 3 min 7 s later.'],
 ] as const)('describes %j as "%s"', (fields, expectedText) => {
   expect(describeRelation(createPassage({ aStartMs: 2000, ...fields }))).toBe(
     expectedText,
