@@ -8,9 +8,9 @@ import chanceModel from './chanceModel.json';
 export const SHARED_AUDIO_CALIBRATION: Calibration = {
   chanceModel,
   significanceCurve: [
-    [1.3, 0],
-    [1.75, 20],
-    [2, 80],
+    [1.7, 0],
+    [2.45, 20],
+    [2.7, 80],
     [8, 90],
     [16, 97],
   ],
