@@ -2,7 +2,8 @@ import { computeSum } from '@akin/engine/src/math/statistics';
 import { MELODY_FRAMING } from '@akin/engine/src/melody/parameters';
 import { HALF_SAMPLE_RATE_HZ } from '@akin/engine/src/signal/signal';
 
-import type { GraphBuilder, Value } from './graphBuilder';
+import { addFilterbank } from './filterbank';
+import type { GraphBuilder } from './graphBuilder';
 import { addMagnitudeSpectrum, addSamplesInput } from './spectrum';
 
 /** The spectrum ends at 3.8 kHz, so that a copy sampled at 8 kHz has the same features. */
@@ -17,7 +18,6 @@ const MAGNITUDE_FLOOR = 0.002;
 const CONTRAST_FLOOR = 0.3;
 /** One unit of the int8 output as a natural logarithm: 0.43 dB. */
 const QUANTISATION_STEP = 0.05;
-const FILTER_GROUP_SIZE = 24;
 
 /**
  * Outputs `[3, pitch bin, frame]`: the log magnitude with a 64 ms window, then the
@@ -95,31 +95,4 @@ function createTriangularFilters(
     const sum = computeSum(weights);
     return weights.map(weight => weight / sum);
   });
-}
-
-/** Multiplies `[input, frame]` by `filters`, one group at a time and without the inputs that a group ignores. */
-function addFilterbank(
-  graph: GraphBuilder,
-  filters: readonly number[][],
-  magnitudes: Value,
-): Value {
-  const products: Value[] = [];
-  for (let index = 0; index < filters.length; index += FILTER_GROUP_SIZE) {
-    const group = filters.slice(index, index + FILTER_GROUP_SIZE);
-    const inputIndices = group.flatMap(weights =>
-      [...weights.keys()].filter(inputIndex => weights[inputIndex] > 0),
-    );
-    const start = Math.min(...inputIndices);
-    const end = Math.max(...inputIndices) + 1;
-    products.push(
-      graph.addNode('MatMul', [
-        graph.addConstant(
-          [group.length, end - start],
-          (row, column) => group[row][start + column],
-        ),
-        graph.addNode('Slice', [magnitudes, [start], [end]]),
-      ]),
-    );
-  }
-  return graph.addNode('Concat', products, { axis: 0 });
 }
