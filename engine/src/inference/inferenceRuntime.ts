@@ -16,12 +16,8 @@ export interface InferenceRuntime {
   runModel(modelName: string, inputs: TensorMap): Promise<TensorMap>;
 }
 
-/** These run a few times on large inputs, and an arena would keep their peak memory until the process exits. */
-const MODELS_WITHOUT_ARENA = [
-  'shared_audio_single_search',
-  'shared_audio_combined_search',
-  'other_version_embedder',
-];
+/** It runs a few times on large inputs, and an arena would keep its peak memory until the process exits. */
+const MODEL_WITHOUT_ARENA = 'other_version_embedder';
 
 interface SessionOptions {
   readonly intraOpNumThreads: number;
@@ -33,7 +29,7 @@ interface SessionOptions {
 export function getSessionOptions(modelName: string): SessionOptions {
   return {
     intraOpNumThreads: 1,
-    enableCpuMemArena: !MODELS_WITHOUT_ARENA.includes(modelName),
+    enableCpuMemArena: modelName !== MODEL_WITHOUT_ARENA,
     // A memory pattern enlarges each arena and saves no time.
     enableMemPattern: false,
   };
