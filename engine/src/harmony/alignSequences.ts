@@ -11,17 +11,14 @@ const ALL_TRANSPOSITIONS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6];
 /** How many of the next best transpositions make up `Alignment.backgroundScore`. */
 const BACKGROUND_TRANSPOSITION_COUNT = 5;
 
-export interface AlignmentScoring {
+/** The vectors of A are the rows of the alignment matrix, and those of B its columns. */
+interface AlignmentProblem {
+  readonly a: PitchClassVectors;
+  readonly b: PitchClassVectors;
   /** Cosine similarity above which an aligned pair of vectors adds to the score. */
   readonly threshold: number;
   /** Cost of skipping a vector of either sequence. */
   readonly warpCost: number;
-}
-
-/** The vectors of A are the rows of the alignment matrix, and those of B its columns. */
-interface AlignmentProblem extends AlignmentScoring {
-  readonly a: PitchClassVectors;
-  readonly b: PitchClassVectors;
 }
 
 interface Alignment {

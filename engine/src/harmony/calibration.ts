@@ -9,7 +9,7 @@ export const HARMONY_CALIBRATION: Calibration = {
     [0, 10],
     [0.5, 27],
     [1, 47],
-    [1.5, 70],
+    [1.5, 75],
     [2.5, 88],
     [5, 95],
     [12, 99],

@@ -1,5 +1,11 @@
 import { computeMean, computeSum, findMaxIndex } from '../math/statistics';
-import { getPitchClass, getTriad, TRIAD_COUNT, type Triad } from './notation';
+import {
+  getPitchClass,
+  getTriad,
+  NO_TRIAD_CLASS,
+  TRIAD_COUNT,
+  type Triad,
+} from './notation';
 import {
   ACTIVATION_SIZE,
   getChannelOffset,
@@ -15,18 +21,21 @@ const MINOR_PROFILE = [
   6.33, 2.68, 3.52, 5.38, 2.6, 3.53, 2.54, 4.75, 3.98, 2.69, 3.34, 3.17,
 ];
 /** Log probability that a correlation of 1 with a profile adds to the model's. */
-const PROFILE_WEIGHT = 3;
+const PROFILE_WEIGHT = 6;
 /** Flattens the combined distribution, so that confidence matches the share of right answers. */
 const TEMPERATURE = 1.5;
 /** Audio with a larger share of one pitch class is a steady tone. */
 const MAX_PITCH_CLASS_SHARE = 0.6;
+const MIN_KEY_PROBABILITY = 0.45;
 
 interface KeyEstimate {
   readonly key: Triad;
   /** Probability of `key` among the 24 keys. */
   readonly confidence: number;
-  /** Probability that the track has a key at all. */
-  readonly tonalProbability: number;
+  /** Expected share of the track that has a key. */
+  readonly tonalShare: number;
+  /** True when some chunk has a key, however much silence or noise surrounds it. */
+  readonly isTonal: boolean;
 }
 
 /** Combines the transcriber's key output with the distribution of the transcribed notes. */
@@ -59,8 +68,13 @@ export function estimateKey({
   return {
     key: getTriad(bestClass),
     confidence: weights[bestClass] / computeSum(weights),
-    tonalProbability: isSteadyTone ? 0 : computeSum(modelProbabilities),
+    tonalShare: computeSum(modelProbabilities),
+    isTonal: !isSteadyTone && keyLogProbabilities.some(hasKey),
   };
+}
+
+function hasKey(logProbabilities: Float32Array): boolean {
+  return 1 - Math.exp(logProbabilities[NO_TRIAD_CLASS]) >= MIN_KEY_PROBABILITY;
 }
 
 function sumNoteActivations(activations: Uint8Array): number[] {

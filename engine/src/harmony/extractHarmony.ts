@@ -2,6 +2,7 @@ import {
   scopeProgress,
   type AnalysisContext,
 } from '../inference/analysisContext';
+import { evaluateCurve, type Curve } from '../math/curve';
 import { clamp, computeSum } from '../math/statistics';
 import type { ChordSegment } from '../result/schemas';
 import type { Signal } from '../signal/signal';
@@ -22,11 +23,16 @@ import { FRAME_DURATION_MS } from './parameters';
 import { transcribeHarmony } from './transcribeHarmony';
 import { computeTunedSpectrum } from './tunedSpectrum';
 
-/** A track is accompanied when it has chords for this share of its time, within these bounds. */
-const REQUIRED_CHORD_FRACTION = 0.3;
+/**
+ * A track is accompanied when it has chords for this share of its time, within the bounds below.
+ * Only a clear melody is mistaken for chords, so a barely tonal track, such as rap, needs fewer.
+ */
+const REQUIRED_CHORD_SHARE_BY_TONAL_SHARE: Curve = [
+  [0.4, 0.05],
+  [1, 0.3],
+];
 const MIN_REQUIRED_CHORD_DURATION_MS = 2000;
 const MAX_REQUIRED_CHORD_DURATION_MS = 45_000;
-const MIN_TONAL_PROBABILITY = 0.3;
 
 const NO_HARMONY: HarmonyFeatures = {
   key: null,
@@ -51,7 +57,7 @@ export async function extractHarmony(
     scopeProgress(context, 0.4, 1),
   );
   const runs = await decodeChords(transcription.chordLogProbabilities, context);
-  const { key, confidence, tonalProbability } = estimateKey(transcription);
+  const { key, confidence, tonalShare, isTonal } = estimateKey(transcription);
 
   const unaccompanied: HarmonyFeatures = {
     ...NO_HARMONY,
@@ -61,10 +67,8 @@ export async function extractHarmony(
     activations: transcription.activations,
     activationStartMs: startMs,
   };
-  if (!isAccompanied(runs, tonalProbability)) {
-    return tonalProbability >= MIN_TONAL_PROBABILITY
-      ? unaccompanied
-      : NO_HARMONY;
+  if (!isAccompanied(runs, tonalShare)) {
+    return isTonal ? unaccompanied : NO_HARMONY;
   }
   await context.yieldIfNeeded();
   return {
@@ -77,13 +81,10 @@ export async function extractHarmony(
   };
 }
 
-/** Only a clear melody is mistaken for chords, so a barely tonal track, such as rap, needs fewer. */
-function isAccompanied(
-  runs: readonly ChordRun[],
-  tonalProbability: number,
-): boolean {
+function isAccompanied(runs: readonly ChordRun[], tonalShare: number): boolean {
   const requiredDurationMs = clamp(
-    REQUIRED_CHORD_FRACTION * tonalProbability ** 2 * getDurationMs(runs),
+    evaluateCurve(REQUIRED_CHORD_SHARE_BY_TONAL_SHARE, tonalShare) *
+      getDurationMs(runs),
     MIN_REQUIRED_CHORD_DURATION_MS,
     MAX_REQUIRED_CHORD_DURATION_MS,
   );

@@ -3,30 +3,36 @@ import type { ScoreRow } from './alignSequences';
 import { LOOP_LAGS } from './parameters';
 import type { PathCell } from './tracePaths';
 
-/** The factor on a path's score, by how well it still matches when shifted. */
+/** The share of its excess over a loop that a path keeps, by how well it still matches when shifted. */
 const DISCOUNT_CURVE: Curve = [
   [0.7, 1],
-  [0.95, 0.12],
+  [0.95, 0.05],
 ];
 /** A shifted path must keep this share of its cells inside B to count fully. */
 const MIN_OVERLAP_FRACTION = 0.6;
 
 /**
- * Returns the factor, at most 1, on the score of a path. Two tracks that match just as
+ * Lowers the `statistic` of a path towards `loopStatistic`. Two tracks that match just as
  * well a few bars earlier or later share only a loop, and nothing that unfolds over it.
  */
-export function computeLoopDiscount(
+export function discountLoop(
+  statistic: number,
+  loopStatistic: number,
   rows: readonly ScoreRow[],
   cells: readonly PathCell[],
 ): number {
+  if (statistic <= loopStatistic) {
+    return statistic;
+  }
   const shiftedSimilarities = LOOP_LAGS.flatMap(lag => [lag, -lag]).map(shift =>
     computeMeanSimilarity(rows, cells, shift),
   );
-  return evaluateCurve(
+  const keptShare = evaluateCurve(
     DISCOUNT_CURVE,
     Math.max(...shiftedSimilarities) /
       Math.max(1, computeMeanSimilarity(rows, cells, 0)),
   );
+  return loopStatistic + keptShare * (statistic - loopStatistic);
 }
 
 function computeMeanSimilarity(

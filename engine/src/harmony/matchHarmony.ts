@@ -1,11 +1,19 @@
 import type { AnalysisContext } from '../inference/analysisContext';
 import type { DimensionMatch } from '../result/dimensionMatch';
 import { getActivationTensor, type HarmonyFeatures } from './harmonyFeatures';
-import { matchSequences } from './matchSequences';
+import { matchSequences, type SequenceScoring } from './matchSequences';
 import { CHROMA_HOP_FRAMES } from './parameters';
 import type { TrackSequence } from './trackSequence';
 
-const SCORING = { threshold: 0.4, warpCost: 0.3 };
+const SCORING: SequenceScoring = {
+  thresholdCurve: [
+    [10, 0.2],
+    [40, 0.3],
+    [160, 0.4],
+  ],
+  warpCost: 0.3,
+  loopStatistic: 1.82,
+};
 
 /** Aligns the chords of two tracks over twelve transpositions. Returns null if either has none. */
 export async function matchHarmony(

@@ -7,16 +7,12 @@ import type {
   DimensionMatch,
   PassageCandidate,
 } from '../result/dimensionMatch';
-import {
-  alignSequences,
-  computeScoreRows,
-  type AlignmentScoring,
-} from './alignSequences';
+import { alignSequences, computeScoreRows } from './alignSequences';
 import { locatePassage } from './locatePassage';
-import { computeLoopDiscount } from './loopDiscount';
+import { discountLoop } from './loopDiscount';
 import { FRAME_DURATION_MS } from './parameters';
 import { tracePaths } from './tracePaths';
-import type { TrackSequence } from './trackSequence';
+import type { PitchClassVectors, TrackSequence } from './trackSequence';
 
 /** The same chords under another melody must not pass for a copy of the track. */
 const IDENTITY_FACTOR_BY_LEAD_DISTANCE: Curve = [
@@ -24,23 +20,42 @@ const IDENTITY_FACTOR_BY_LEAD_DISTANCE: Curve = [
   [0.5, 0.8],
 ];
 
+export interface SequenceScoring {
+  /**
+   * The alignment's threshold, by the geometric mean of the weighted durations in seconds.
+   * Short tracks offer few chance matches, so a looser likeness already counts.
+   */
+  readonly thresholdCurve: Curve;
+  readonly warpCost: number;
+  /** About the most that a shared loop is worth: above most unrelated pairs, but too little for a passage. */
+  readonly loopStatistic: number;
+}
+
+interface WeightedSequence {
+  readonly vectors: PitchClassVectors;
+  readonly totalWeight: number;
+  /** The duration, in which silence counts for nothing and repetition for little. */
+  readonly durationMs: number;
+}
+
 /** Finds the best local alignments of two sequences, in the transposition that fits best. */
 export async function matchSequences(
   a: TrackSequence,
   b: TrackSequence,
-  scoring: AlignmentScoring,
+  { thresholdCurve, warpCost, loopStatistic }: SequenceScoring,
   context: AnalysisContext,
 ): Promise<DimensionMatch> {
-  const weightedA = await context.runModel('harmony_weighting', {
-    vectors: a.vectors,
-  });
-  const weightedB = await context.runModel('harmony_weighting', {
-    vectors: b.vectors,
-  });
+  const weightedA = await weightSequence(a, context);
+  const weightedB = await weightSequence(b, context);
+  const threshold = evaluateCurve(
+    thresholdCurve,
+    Math.sqrt(weightedA.durationMs * weightedB.durationMs) / 1000,
+  );
   const problem = {
-    ...scoring,
-    a: weightedA.weightedVectors,
-    b: weightedB.weightedVectors,
+    a: weightedA.vectors,
+    b: weightedB.vectors,
+    threshold,
+    warpCost,
   };
   const { score, transposition, backgroundScore } = await alignSequences(
     problem,
@@ -54,7 +69,7 @@ export async function matchSequences(
 
   const candidates: PassageCandidate[] = [];
   const leadDistances: number[] = [];
-  for (const path of tracePaths(rows, scoring.warpCost)) {
+  for (const path of tracePaths(rows, warpCost)) {
     await context.yieldIfNeeded();
     const { span, leadDistance } = locatePassage(
       a,
@@ -62,20 +77,17 @@ export async function matchSequences(
       path.cells,
       transposition,
     );
-    const discountedScore = path.score * computeLoopDiscount(rows, path.cells);
+    const pathStatistic = computeStatistic(path.score, backgroundScore);
     candidates.push({
       ...span,
-      statistic: computeStatistic(discountedScore, backgroundScore),
+      statistic: discountLoop(pathStatistic, loopStatistic, rows, path.cells),
     });
     leadDistances.push(leadDistance);
   }
 
-  const maxWeight = Math.max(
-    weightedA.totalWeight.data[0],
-    weightedB.totalWeight.data[0],
-  );
+  const maxWeight = Math.max(weightedA.totalWeight, weightedB.totalWeight);
   const identity =
-    Math.sqrt(score / ((1 - scoring.threshold) * maxWeight)) *
+    Math.sqrt(score / ((1 - threshold) * maxWeight)) *
     evaluateCurve(IDENTITY_FACTOR_BY_LEAD_DISTANCE, Math.min(...leadDistances));
   const statistic = Math.max(
     0,
@@ -85,8 +97,8 @@ export async function matchSequences(
     statistic,
     // Identical material would receive the same discounts.
     maxStatistic: statistic > 0 ? statistic / identity : 0,
-    comparedMsA: getDurationMs(a),
-    comparedMsB: getDurationMs(b),
+    comparedMsA: weightedA.durationMs,
+    comparedMsB: weightedB.durationMs,
     candidates,
   };
 }
@@ -96,6 +108,15 @@ function computeStatistic(score: number, backgroundScore: number): number {
   return Math.sqrt(score / Math.sqrt(1 + backgroundScore));
 }
 
-function getDurationMs({ vectors, hopFrames }: TrackSequence): number {
-  return vectors.dims[0] * hopFrames * FRAME_DURATION_MS;
+async function weightSequence(
+  { vectors, hopFrames }: TrackSequence,
+  context: AnalysisContext,
+): Promise<WeightedSequence> {
+  const outputs = await context.runModel('harmony_weighting', { vectors });
+  const [totalWeight] = outputs.totalWeight.data;
+  return {
+    vectors: outputs.weightedVectors,
+    totalWeight,
+    durationMs: totalWeight * hopFrames * FRAME_DURATION_MS,
+  };
 }

@@ -5,7 +5,7 @@ import { HALF_SAMPLE_RATE_HZ } from '../signal/signal';
 export const SPECTRUM_FRAMING: Framing = {
   windowSizeSamples: 4096,
   hopSizeSamples: 2048,
-  chunkFrameCount: 36,
+  chunkFrameCount: 32,
   marginFrameCount: 0,
 };
 export const FRAME_DURATION_MS =

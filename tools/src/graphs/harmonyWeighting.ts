@@ -2,7 +2,9 @@ import { LOOP_LAGS } from '@akin/engine/src/harmony/parameters';
 
 import type { GraphBuilder, Value } from './graphBuilder';
 
-const TRACK_MEAN_WEIGHT = 0.9;
+const TRACK_MEAN_WEIGHT = 0.92;
+/** The mean of a short track holds much of its progression, so it is diluted with this many zero vectors. */
+const MEAN_PADDING_STEPS = 8;
 /** A vector much shorter than this, such as that of silence, is not scaled up to unit length. */
 const NORM_FLOOR = 0.07;
 const MAX_LAG = Math.max(...LOOP_LAGS);
@@ -55,8 +57,9 @@ export function buildWeightingGraph(graph: GraphBuilder): void {
 
 /** A vector shorter than the mean loses proportionally less of it, so that silence stays zero. */
 function subtractTrackMean(graph: GraphBuilder, vectors: Value): Value {
+  const padded = graph.addNode('Pad', [vectors, [MEAN_PADDING_STEPS, 0, 0, 0]]);
   const mean = graph.addNode('Mul', [
-    graph.addNode('ReduceMean', [vectors], { axes: [0] }),
+    graph.addNode('ReduceMean', [padded], { axes: [0] }),
     TRACK_MEAN_WEIGHT,
   ]);
   const [norms, meanNorm] = [vectors, mean].map(value =>

@@ -7,6 +7,7 @@ from torch.nn import functional
 
 from akin_training.export import export_model
 from akin_training.harmony.augmentation import degrade_levels
+from akin_training.harmony.layers import freeze_matrices
 from akin_training.harmony.network import BIN_COUNT, TranscriberModel, TranscriberNetwork
 from akin_training.muon import create_muon_schedules
 from akin_training.training_loop import run_schedules, start_run
@@ -14,12 +15,12 @@ from akin_training.versions.corpus import load_corpus
 from akin_training.versions.recording import FRAME_COUNT, Recording
 
 _SEED = 1
-_STEP_COUNT = 4500
+_STEP_COUNT = 6000
 _LEARNING_RATE = 0.005
-_BATCH_SIZE = 10
-_KEY_LOSS_WEIGHT = 0.25
+_BATCH_SIZE = 12
+_KEY_LOSS_WEIGHT = 0.3
 # For the bass, the lead and all parts.
-_NOTE_LOSS_WEIGHTS = torch.tensor([8.0, 30.0, 8.0])
+_NOTE_LOSS_WEIGHTS = torch.tensor([[10.0], [35.0], [20.0]])
 
 
 def main() -> None:
@@ -30,6 +31,7 @@ def main() -> None:
     run_schedules(
         network, lambda: _compute_batch_loss(network, corpus, rng), _STEP_COUNT, schedules
     )
+    freeze_matrices(network)
     export_model(
         TranscriberModel(network),
         "harmony_transcriber",
@@ -50,13 +52,15 @@ def _compute_batch_loss(
         for labels in (corpus.chords, corpus.note_activity, corpus.key)
     )
     with torch.autocast("cpu"):
-        chord_logits, note_logits, key_logits = network(torch.from_numpy(levels).float())
+        logits = network(torch.from_numpy(levels).float())
+    local_keys = keys[:, None].expand(-1, FRAME_COUNT)
     return (
-        functional.cross_entropy(chord_logits.flatten(0, 1), chords.flatten().long())
+        functional.cross_entropy(logits.chords.mT, chords.long())
         + functional.binary_cross_entropy_with_logits(
-            note_logits, note_activity / 255, _NOTE_LOSS_WEIGHTS
+            logits.notes, note_activity.mT / 255, _NOTE_LOSS_WEIGHTS
         )
-        + _KEY_LOSS_WEIGHT * functional.cross_entropy(key_logits, keys.long())
+        + _KEY_LOSS_WEIGHT * functional.cross_entropy(logits.key, keys.long())
+        + _KEY_LOSS_WEIGHT * functional.cross_entropy(logits.local_keys.mT, local_keys.long())
     )
 
 

@@ -4,13 +4,13 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from akin_training.harmony.layers import PitchConvolution, ResidualBlock, create_frame_norm
+from akin_training.harmony.layers import FrameNorm, PitchConvolution, ResidualBlock
 from akin_training.harmony.network import ACTIVATION_CHANNEL_COUNT
 
 SEGMENT_HOP_FRAMES = 4
 
-_FINE_CHANNEL_COUNT = 24
-_CHANNEL_COUNT = 32
+_FINE_CHANNEL_COUNT = 32
+_CHANNEL_COUNT = 48
 _SEGMENT_CHANNEL_COUNT = 16
 _PATTERN_COUNT = 96
 _WINDOW_EMBEDDING_SIZE = 128
@@ -20,32 +20,28 @@ _WINDOW_HOP_SEGMENTS = 6
 _WINDOW_PADDING_SEGMENTS = 9
 
 
-class _JoinFramePairs(nn.Module):
-    """Halves the frame rate and doubles the channels."""
-
-    def forward(self, features: Tensor) -> Tensor:
-        return torch.cat((features[:, :-1:2], features[:, 1::2]), dim=3)
-
-
 class CoverNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.trunk = nn.Sequential(
-            _JoinFramePairs(),
-            PitchConvolution(4 * ACTIVATION_CHANNEL_COUNT, _FINE_CHANNEL_COUNT),
+            nn.Conv2d(2 * ACTIVATION_CHANNEL_COUNT, _FINE_CHANNEL_COUNT, (1, 2), stride=(1, 2)),
+            PitchConvolution(_FINE_CHANNEL_COUNT),
             ResidualBlock(_FINE_CHANNEL_COUNT, 1),
-            _JoinFramePairs(),
-            nn.Linear(2 * _FINE_CHANNEL_COUNT, _CHANNEL_COUNT),
+            nn.Conv2d(_FINE_CHANNEL_COUNT, _CHANNEL_COUNT, (1, 2), stride=(1, 2)),
             ResidualBlock(_CHANNEL_COUNT, 1),
             ResidualBlock(_CHANNEL_COUNT, 1),
-            create_frame_norm(_CHANNEL_COUNT),
+            FrameNorm(),
         )
-        self.segment_head = nn.Linear(_CHANNEL_COUNT, _SEGMENT_CHANNEL_COUNT, bias=False)
-        self.pattern_head = nn.Sequential(
-            ResidualBlock(_CHANNEL_COUNT, 2), nn.Linear(_CHANNEL_COUNT, _PATTERN_COUNT), nn.ReLU()
+        self.segment_head = nn.Conv2d(_CHANNEL_COUNT, _SEGMENT_CHANNEL_COUNT, 1, bias=False)
+        self.pattern_layers = nn.Sequential(
+            ResidualBlock(_CHANNEL_COUNT, 2),
+            nn.Conv2d(_CHANNEL_COUNT, _PATTERN_COUNT, 1),
+            nn.ReLU(),
         )
         self.window_layers = nn.Sequential(
-            create_frame_norm(_PATTERN_COUNT), nn.Linear(_PATTERN_COUNT, 256), nn.ReLU()
+            nn.LayerNorm([12, _PATTERN_COUNT], elementwise_affine=False),
+            nn.Linear(_PATTERN_COUNT, 256),
+            nn.ReLU(),
         )
         self.window_head = nn.Linear(256, _WINDOW_EMBEDDING_SIZE)
         self.window_norm = nn.BatchNorm1d(_WINDOW_EMBEDDING_SIZE, affine=False, momentum=0.02)
@@ -53,17 +49,17 @@ class CoverNetwork(nn.Module):
     def forward(self, activations: Tensor) -> tuple[Tensor, Tensor]:
         """Map `[batch, frame, 60]` (0 to 255) to segment embeddings and pattern strengths.
 
-        Both are `[batch, segment, pitch class, channel]`.
+        Both are `[pitch class, channel, batch, segment]`.
         """
-        channels = activations.reshape(*activations.shape[:2], ACTIVATION_CHANNEL_COUNT, 12)
-        scaled = channels.transpose(2, 3) / 64
+        channels = activations.reshape(len(activations), -1, ACTIVATION_CHANNEL_COUNT, 12)
+        scaled = channels.permute(3, 2, 0, 1).contiguous() / 64
         # The square root keeps the weak activations of a noisy recording in play.
-        features = self.trunk(torch.cat((scaled, 2 * scaled.sqrt() - 0.5), dim=3))
+        features = self.trunk(torch.cat((scaled, 2 * scaled.sqrt() - 0.5), dim=1))
         segments = self.segment_head(features).float()
         # Audio without pitch is equal in all pitch classes, so its embedding is short.
-        centred = segments - segments.mean(dim=2, keepdim=True)
-        norms = (centred.square().sum(dim=(2, 3), keepdim=True) + 1).sqrt()
-        return centred / norms, self.pattern_head(features)
+        centred = segments - segments.mean(dim=0, keepdim=True)
+        norms = ((centred * centred).sum(dim=(0, 1), keepdim=True) + 1).sqrt()
+        return centred / norms, self.pattern_layers(features)
 
     def embed_windows(self, mean_patterns: Tensor) -> Tensor:
         """Map `[window, pitch class, channel]` to unit vectors that ignore transposition."""
@@ -81,13 +77,13 @@ class CoverModel(nn.Module):
     def forward(self, activations: Tensor) -> tuple[Tensor, Tensor]:
         segments, patterns = self.network(activations[None].float())
         mean_patterns = functional.avg_pool1d(
-            patterns[0].permute(1, 2, 0),
+            patterns.reshape(12, _PATTERN_COUNT, -1),
             _WINDOW_SEGMENT_COUNT,
             _WINDOW_HOP_SEGMENTS,
             _WINDOW_PADDING_SEGMENTS,
             count_include_pad=False,
         )
         return (
-            segments[0].transpose(1, 2).flatten(1),
+            segments.permute(2, 3, 1, 0).reshape(-1, 12 * _SEGMENT_CHANNEL_COUNT),
             self.network.embed_windows(mean_patterns.permute(2, 0, 1)),
         )

@@ -6,6 +6,7 @@ from torch import Tensor
 from torch.nn import functional
 
 from akin_training.export import export_model
+from akin_training.harmony.layers import freeze_matrices
 from akin_training.harmony.network import ACTIVATION_CHANNEL_COUNT
 from akin_training.muon import create_muon_schedules
 from akin_training.other_version.dataset import Transcriptions, draw_batch, transcribe_versions
@@ -28,6 +29,7 @@ def main() -> None:
     network = CoverNetwork()
     schedules = create_muon_schedules(network, _STEP_COUNT, _LEARNING_RATE, weight_decay=0.1)
     run_schedules(network, lambda: _compute_batch_loss(network, data, rng), _STEP_COUNT, schedules)
+    freeze_matrices(network)
     export_model(
         CoverModel(network),
         "other_version_embedder",
@@ -44,8 +46,8 @@ def _compute_batch_loss(
     batch = draw_batch(data, _WORK_COUNT, rng)
     with torch.autocast("cpu"):
         segments, patterns = network(batch.activations.flatten(0, 1))
-        windows = network.embed_windows(patterns.mean(dim=1))
-        segment_loss = _compute_segment_loss(segments, batch.positions)
+        windows = network.embed_windows(patterns.mean(dim=3).permute(2, 0, 1))
+        segment_loss = _compute_segment_loss(segments.permute(2, 3, 0, 1), batch.positions)
     return segment_loss + _WINDOW_LOSS_WEIGHT * _compute_window_loss(windows)
 
 

@@ -9,7 +9,15 @@ from akin_training.songs.progression import Progression
 from akin_training.songs.song import SCALES, Chord, Note, Part, Quality
 from akin_training.songs.styles import STYLES, Style
 from akin_training.songs.timeline import Hit, Timeline
+from akin_training.versions.riffs import play_riff
 from akin_training.versions.work import MelodyNote, Work
+
+# The textures that can play a work's riff, and their alternative voicings.
+_RIFF_VOICINGS: dict[str, list[tuple[int, ...]]] = {
+    "bass": [(28,), (31,)],
+    "power": [(38, 45), (40, 47, 52)],
+    "riff": [(40,), (48,), (55,)],
+}
 
 
 @dataclass(frozen=True)
@@ -27,19 +35,7 @@ def arrange_work(work: Work, duration_ratio: float, rng: Random) -> Arrangement:
     timeline = _vary_timeline(work.timeline, duration_ratio, rng)
     style = work.style if rng.random() < 0.55 else _choose_style(work, rng)
     progression = _vary_progression(work.progression, rng)
-
-    def get_part_rng(copy_probability: float) -> Random:
-        return Random(work.riff_seed) if rng.random() < copy_probability else rng
-
-    accompaniment = [
-        compose_chord_part(layer, timeline, progression, get_part_rng(0.4))
-        for layer in rng.sample(style.layers, rng.choices(range(4), (1, 9, 8, 2))[0])
-    ]
-    if rng.random() < 0.8 or not accompaniment:
-        accompaniment.append(compose_bass(style, timeline, progression, get_part_rng(0.6)))
-    if rng.random() < 0.3:
-        accompaniment.append(compose_lead(style, timeline, progression, rng))
-
+    accompaniment = _compose_accompaniment(work, style, timeline, progression, rng)
     melody = _vary_melody(work, rng)
     step_count = rng.choice((-3, -2, 2, 2))
     backing_melody = [_move_by_scale_steps(note, step_count, progression) for note in melody]
@@ -50,6 +46,32 @@ def arrange_work(work: Work, duration_ratio: float, rng: Random) -> Arrangement:
         melody=_perform_melody(melody, timeline, rng),
         backing_melody=_perform_melody(backing_melody, timeline, rng),
     )
+
+
+def _compose_accompaniment(
+    work: Work, style: Style, timeline: Timeline, progression: Progression, rng: Random
+) -> list[Part]:
+    riff = work.riff if rng.random() < 0.85 else None
+
+    def get_part_rng(copy_probability: float) -> Random:
+        return Random(work.part_seed) if rng.random() < copy_probability else rng
+
+    def apply_riff(part: Part, texture: str) -> Part:
+        if riff is None or texture not in _RIFF_VOICINGS or rng.random() < 0.15:
+            return part
+        voicing = rng.choice(_RIFF_VOICINGS[texture])
+        return replace(part, notes=play_riff(riff, work.tonic, voicing, timeline, progression, rng))
+
+    parts = [
+        apply_riff(compose_chord_part(layer, timeline, progression, get_part_rng(0.4)), layer[0])
+        for layer in rng.sample(style.layers, rng.choices(range(4), (1, 9, 8, 2))[0])
+    ]
+    if rng.random() < 0.85 or not parts:
+        bass = compose_bass(style, timeline, progression, get_part_rng(0.6))
+        parts.append(apply_riff(bass, "bass"))
+    if rng.random() < 0.3:
+        parts.append(compose_lead(style, timeline, progression, rng))
+    return parts
 
 
 def _choose_style(work: Work, rng: Random) -> Style:

@@ -8,14 +8,13 @@ from random import Random
 import numpy as np
 
 from akin_training.paths import CACHE_DIRECTORY
-from akin_training.songs.corpus import render_corpus
 from akin_training.versions.arrangement import arrange_work
 from akin_training.versions.recording import Recording, record_atonal_audio, record_version
 from akin_training.versions.work import compose_work
 
 _DIRECTORY = CACHE_DIRECTORY / "versions"
 _SHARD_SIZE = 500
-_VERSION_SHARD_COUNT = 32
+_VERSION_SHARD_COUNT = 24
 _ATONAL_SHARD_COUNT = 2
 
 logger = logging.getLogger(__name__)
@@ -52,7 +51,6 @@ def _record_atonal_shard(seed: int) -> list[Recording]:
 def _load_shard(name: str, seed: int, record_shard: Callable[[int], list[Recording]]) -> Recording:
     path = _DIRECTORY / f"{name}_{seed}.npz"
     if not path.exists():
-        render_corpus()
         _DIRECTORY.mkdir(parents=True, exist_ok=True)
         np.savez(path, *map(np.stack, zip(*record_shard(seed), strict=True)))
         logger.info("recorded %s", path.name)

@@ -8,11 +8,11 @@ import numpy as np
 from numpy.typing import NDArray
 
 from akin_training.audio import HALF_SAMPLE_RATE_HZ, Audio, normalise_rms
-from akin_training.effects import saturate_audio
+from akin_training.effects import apply_equaliser, filter_audio, saturate_audio
 from akin_training.graphs import Framing, map_chunks
 from akin_training.songs.render import SOUNDFONT_NAMES
 from akin_training.songs.song import SONG_DURATION_S, Note, Part, Role
-from akin_training.versions import mixing
+from akin_training.versions import mixing, unpitched
 from akin_training.versions.arrangement import Arrangement
 from akin_training.versions.mixing import draw_gain
 from akin_training.versions.sample_sets import load_instrument, load_oscillator, load_singer
@@ -20,7 +20,7 @@ from akin_training.versions.sampler import SAMPLE_COUNT, play_notes
 from akin_training.versions.work import Work
 
 _FRAMING = Framing(
-    window_size_samples=4096, hop_size_samples=2048, chunk_frame_count=36, margin_frame_count=0
+    window_size_samples=4096, hop_size_samples=2048, chunk_frame_count=32, margin_frame_count=0
 )
 _FRAME_TIMES_S = np.arange(0, SAMPLE_COUNT, _FRAMING.hop_size_samples) / HALF_SAMPLE_RATE_HZ
 FRAME_COUNT = len(_FRAME_TIMES_S)
@@ -30,8 +30,10 @@ _SINGER_COUNT = 100
 _OSCILLATOR_COUNT = 16
 _DISTORTED_PROGRAMS = (29, 30)
 _MAX_NOTE_DURATION_S = 2.5
+# How often the vocal is rapped or shouted.
+_SPEECH_PROBABILITIES = {"hip_hop": 0.7, "metal": 0.25, "funk": 0.15, "dance": 0.1, "reggae": 0.1}
 _LEVEL_RANGES_DB: dict[Role, tuple[float, float]] = {
-    "bass": (-8, 5),
+    "bass": (-7, 8),
     "chords": (-10, 1),
     "lead": (-13, -3),
 }
@@ -61,7 +63,8 @@ def record_version(work: Work, arrangement: Arrangement, rng: np.random.Generato
     parts = [
         replace(part, notes=_omit_span(part.notes, rest_s)) for part in arrangement.accompaniment
     ]
-    has_melody = is_solo or rng.random() < 0.88
+    is_spoken = not is_solo and rng.random() < _SPEECH_PROBABILITIES.get(work.style.name, 0.02)
+    has_melody = is_solo or (not is_spoken and rng.random() < 0.93)
     melody_rest_s = _draw_rest(0.2, rng) if has_melody else (0, np.inf)
     melody = _omit_span(arrangement.melody, melody_rest_s)
 
@@ -72,10 +75,10 @@ def record_version(work: Work, arrangement: Arrangement, rng: np.random.Generato
         )
     audio = normalise_rms(audio)
     if rng.random() < (0.1 if is_solo else 0.8):
-        audio += mixing.draw_drums(rng) * draw_gain(-12, 4, rng)
-    if not has_melody:
-        audio += mixing.draw_speech(rng) * draw_gain(-4, 6, rng) * (rng.random() < 0.5)
-    elif rng.random() < (0.35 if is_solo else 0.15):
+        audio += unpitched.draw_drums(rng) * draw_gain(-12, 11 if is_spoken else 4, rng)
+    if is_spoken:
+        audio += unpitched.draw_speech(rng) * draw_gain(-4, 9, rng)
+    elif rng.random() < (0.4 if is_solo or work.style.name in ("jazz", "chamber") else 0.12):
         part = Part("lead", int(rng.choice([0, *work.style.lead_programs])), melody)
         octave_shift = rng.choice((-12, 0, 0, 0, 12, 12))
         audio += _play_part(part, shift_semitones + octave_shift, rng) * draw_gain(-5, 8, rng)
@@ -87,7 +90,7 @@ def record_version(work: Work, arrangement: Arrangement, rng: np.random.Generato
     bass = [note for part in parts if part.role == "bass" for note in part.notes]
     all_notes = melody + [note for part in parts for note in part.notes]
     activity = np.stack([_label_notes(notes) for notes in (bass, melody, all_notes)], axis=-1)
-    key = _get_triad_class(work.progression.tonic + transposition, work.mode)
+    key = _get_triad_class(work.tonic + transposition, work.mode)
     return Recording(
         levels=_compute_levels(audio, rng),
         chords=_label_chords(arrangement, transposition, rest_s),
@@ -101,12 +104,12 @@ def record_version(work: Work, arrangement: Arrangement, rng: np.random.Generato
 def record_atonal_audio(rng: np.random.Generator) -> Recording:
     """Record drums, speech, noise, a steady tone or two of them."""
     sources = [
-        mixing.draw_drums(rng),
-        mixing.draw_drums(rng),
-        mixing.draw_speech(rng),
-        mixing.draw_speech(rng),
-        mixing.draw_noise(rng),
-        mixing.draw_steady_tone(40 * 2 ** rng.uniform(0, 6), rng),
+        unpitched.draw_drums(rng),
+        unpitched.draw_drums(rng),
+        unpitched.draw_speech(rng),
+        unpitched.draw_speech(rng),
+        unpitched.draw_noise(rng),
+        unpitched.draw_steady_tone(40 * 2 ** rng.uniform(0, 6), rng),
     ]
     audio = np.zeros(SAMPLE_COUNT, dtype=np.float32)
     for index in rng.integers(len(sources), size=rng.choice((1, 1, 2))):
@@ -136,12 +139,14 @@ def _play_part(part: Part, shift_semitones: float, rng: np.random.Generator) -> 
     else:
         sample_set = load_instrument(int(part.program), str(rng.choice(SOUNDFONT_NAMES)))
     notes = [piece for note in part.notes for piece in _split_long_note(note)]
-    audio = play_notes(
-        notes, sample_set, rng.normal(shift_semitones, 0.05), rng.uniform(0.03, 0.25), rng
-    )
-    if part.program in _DISTORTED_PROGRAMS and rng.random() < 0.6:
-        return normalise_rms(saturate_audio(audio, drive=rng.uniform(1, 8)))
-    return audio
+    release_s = rng.uniform(0.03, 0.12 if part.role == "bass" else 0.3)
+    audio = play_notes(notes, sample_set, rng.normal(shift_semitones, 0.06), release_s, rng)
+    if part.program in _DISTORTED_PROGRAMS and rng.random() < 0.7:
+        audio = saturate_audio(audio, drive=rng.uniform(1, 10))
+    # At half the sample rate, both filters act an octave below their nominal frequencies.
+    if part.role == "bass" and rng.random() < 0.4:
+        audio = filter_audio(audio, "lowpass", rng.uniform(160, 600))
+    return normalise_rms(apply_equaliser(audio, rng, 12) if rng.random() < 0.5 else audio)
 
 
 def _split_long_note(note: Note) -> list[Note]:

@@ -1,18 +1,24 @@
-"""The sampler's instruments and singers, each rendered on first use and cached."""
+"""The sampler's instruments, voices and drum tracks, each rendered on first use and cached."""
 
 import itertools
 from collections.abc import Callable
 from functools import cache
+from random import Random
 
 import numpy as np
 
 from akin_training.audio import SAMPLE_RATE_HZ, Audio, normalise_rms, prepare_samples
 from akin_training.effects import filter_audio
+from akin_training.mixes.drum_sampler import play_drums
 from akin_training.mixes.recorded_voice import sing_notes, speak_notes
 from akin_training.paths import CACHE_DIRECTORY
-from akin_training.songs.render import render_part
-from akin_training.songs.song import Note, Part
+from akin_training.songs.drum_parts import compose_drums, compose_percussion
+from akin_training.songs.render import SOUNDFONT_NAMES, render_part
+from akin_training.songs.song import SONG_DURATION_S, Note, Part
+from akin_training.songs.styles import STYLES
+from akin_training.songs.timeline import create_timeline
 from akin_training.versions.sampler import SampleSet
+from akin_training.versions.speech import synthesise_speech
 from akin_training.voice.synthesise import synthesise_voice
 
 _DIRECTORY = CACHE_DIRECTORY / "sample_sets"
@@ -22,6 +28,7 @@ _INSTRUMENT_NOTES = [
     for index, pitch in enumerate(range(30, 94, 4))
 ]
 _SYLLABLE_COUNT = 140
+_LOOP_SAMPLE_COUNT = SONG_DURATION_S * SAMPLE_RATE_HZ
 
 
 @cache
@@ -73,6 +80,31 @@ def load_speaker(seed: int) -> SampleSet:
         return speak_notes(notes, sample_count, rng), notes
 
     return _load_or_render(f"speaker_{seed}", render_speaker)
+
+
+@cache
+def load_utterance(seed: int) -> SampleSet:
+    return _load_or_render(
+        f"utterance_{seed}", lambda: (synthesise_speech(Random(seed))[:_LOOP_SAMPLE_COUNT], [])
+    )
+
+
+@cache
+def load_drum_track(seed: int) -> SampleSet:
+    def render_drum_track() -> tuple[Audio, list[Note]]:
+        rng = Random(seed)
+        style = rng.choices(STYLES, [style.weight * style.drum_probability for style in STYLES])[0]
+        timeline = create_timeline(style, False, rng)
+        notes = sorted(compose_drums(style, timeline, False, rng).notes)
+        audio = play_drums(notes, _LOOP_SAMPLE_COUNT, np.random.default_rng(seed))
+        if rng.random() < 0.3:
+            percussion = render_part(
+                compose_percussion(timeline, rng), rng.choice(SOUNDFONT_NAMES), SONG_DURATION_S
+            )
+            audio += normalise_rms(percussion) * np.float32(rng.uniform(0.1, 0.6))
+        return audio, []
+
+    return _load_or_render(f"drums_{seed}", render_drum_track)
 
 
 def _render_instrument(render_note: Callable[[int], Audio]) -> tuple[Audio, list[Note]]:

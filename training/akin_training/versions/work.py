@@ -1,25 +1,17 @@
-"""A work: the chords and the melody that its versions share."""
+"""A work: the chords, the riff and the melody that its versions share."""
 
-import itertools
 import math
 from dataclasses import dataclass, replace
 from random import Random
 from typing import NamedTuple
 
-from akin_training.songs.progression import Progression, compose_progression
-from akin_training.songs.song import Mode
+from akin_training.songs.progression import Progression
+from akin_training.songs.song import Chord, Mode
 from akin_training.songs.styles import STYLES, Style
 from akin_training.songs.timeline import Timeline, create_timeline
+from akin_training.versions.idioms import choose_idiom, compose_excerpt
+from akin_training.versions.riffs import Riff, compose_riff
 
-# How often a melody uses each semitone above the tonic.
-_DEGREE_WEIGHTS: dict[Mode, tuple[float, ...]] = {
-    "major": (1, 0.2, 0.75, 0.3, 0.9, 0.5, 0.2, 0.9, 0.3, 0.65, 0.4, 0.3),
-    "minor": (1, 0.2, 0.45, 0.85, 0.2, 0.7, 0.15, 0.9, 0.25, 0.2, 0.65, 0.25),
-}
-_BLUES_SCALE = (0, 3, 5, 6, 7, 10)
-_BLUES_PROBABILITIES = {"blues": 0.9, "slow_blues": 0.7, "funk": 0.6, "metal": 0.4, "rock": 0.2}
-_VAMP_PROBABILITIES = {"metal": 0.6, "hip_hop": 0.6, "funk": 0.6, "blues": 0.25, "rock": 0.2}
-_VAMP_LENGTHS_BEATS = ((16,), (16,), (14, 2), (12, 2, 2), (6, 1, 1), (4, 2, 2), (6, 2), (2, 1, 1))
 _NOTE_LENGTHS_STEPS = (1, 1, 1, 1, 1, 2, 2, 2, 3, 3, 4, 6)
 
 
@@ -33,52 +25,50 @@ class MelodyNote(NamedTuple):
 class Work:
     style: Style
     timeline: Timeline
-    progression: Progression
+    tonic: int
     mode: Mode
-    """Follows the melody, so a blues scale over major chords is minor."""
+    progression: Progression
+    """Its own tonic and mode give only the key signature."""
+    riff: Riff | None
     phrases: list[list[MelodyNote]]
-    riff_seed: int
+    part_seed: int
     """Seeds the parts that a faithful version copies."""
 
 
 def compose_work(rng: Random) -> Work:
     style = rng.choices(STYLES, [style.weight for style in STYLES])[0]
     timeline = create_timeline(style, False, rng)
-    progression = compose_progression(style, timeline, rng)
-    if rng.random() < _VAMP_PROBABILITIES.get(style.name, 0.06):
-        progression = _reduce_to_vamp(progression, rng)
-    is_blues = rng.random() < _BLUES_PROBABILITIES.get(style.name, 0.02)
-    return Work(
+    idiom = choose_idiom(style, rng)
+    tonic = rng.randrange(12)
+    has_riff = rng.random() < idiom.riff_probability
+    work = Work(
         style=style,
         timeline=timeline,
-        progression=progression,
-        mode="minor" if is_blues else progression.mode,
-        phrases=_compose_phrases(timeline, progression, is_blues, rng),
-        riff_seed=rng.getrandbits(32),
+        tonic=tonic,
+        mode=idiom.mode,
+        progression=compose_excerpt(idiom, tonic, style, timeline, rng),
+        riff=compose_riff(idiom.riff_intervals, timeline, rng) if has_riff else None,
+        phrases=[],
+        part_seed=rng.getrandbits(32),
     )
+    key_weights = [
+        idiom.degree_weights[(pitch_class - tonic) % 12] * rng.lognormvariate(0, 0.3)
+        for pitch_class in range(12)
+    ]
+    return replace(work, phrases=_compose_phrases(work, key_weights, rng))
 
 
-def _reduce_to_vamp(progression: Progression, rng: Random) -> Progression:
-    """Stay on the tonic, with short excursions to other chords."""
-    tonic_chord = max(progression.chords, key=lambda chord: chord.root == progression.tonic)
-    lengths = rng.choice(_VAMP_LENGTHS_BEATS)
-    loop = [tonic_chord, *rng.choices(progression.chords, k=len(lengths) - 1)]
-    end_beat = progression.boundary_beats[-1]
-    beats = itertools.accumulate(itertools.cycle(lengths), initial=0)
-    start_beats = list(itertools.takewhile(lambda beat: beat < end_beat, beats))
-    chords = [loop[index % len(loop)] for index in range(len(start_beats))]
-    return replace(progression, chords=chords, boundary_beats=[*start_beats, end_beat])
-
-
-def _compose_phrases(
-    timeline: Timeline, progression: Progression, is_blues: bool, rng: Random
-) -> list[list[MelodyNote]]:
+def _compose_phrases(work: Work, key_weights: list[float], rng: Random) -> list[list[MelodyNote]]:
     """Phrases with the same seed share their rhythm and, as far as the chords allow, pitches."""
+    timeline = work.timeline
     step_beats = 0.25 if timeline.bpm < rng.uniform(60, 115) else 0.5
     phrase_beats = rng.choice((1, 2, 2, 2, 4)) * timeline.beats_per_bar
     motif_seeds = [rng.getrandbits(32) for _ in range(rng.randint(2, 6))]
     centre = rng.uniform(58, 70)
+    candidates = range(round(centre) - 9, round(centre) + 10)
     leap_semitones = rng.uniform(1.6, 3.5)
+    # Many popular melodies follow the key more than the chords.
+    chord_tone_factor = rng.uniform(1.05, 2)
     phrases = []
     for start_beat in range(0, timeline.beat_count, phrase_beats):
         motif_rng = Random(rng.choice(motif_seeds))
@@ -88,12 +78,17 @@ def _compose_phrases(
         phrase = []
         while beat < min(end_beat, timeline.beat_count):
             length = motif_rng.choice(_NOTE_LENGTHS_STEPS) * step_beats
-            is_stable = length >= 1 or beat + length >= end_beat
-            class_weights = _get_pitch_class_weights(progression, beat, is_stable, is_blues)
-            candidates = range(round(centre) - 9, round(centre) + 10)
+            is_last = beat + length >= end_beat
+            class_weights = _fit_weights_to_chord(
+                key_weights,
+                work.progression.get_chord(beat),
+                chord_tone_factor ** (2.5 if is_last or length >= 1 else 1),
+            )
+            if is_last:
+                class_weights[work.tonic] *= 3
             weights = [
                 class_weights[item % 12]
-                * math.exp(-max(1, abs(item - pitch)) / leap_semitones - ((item - centre) / 8) ** 2)
+                * math.exp(-max(2, abs(item - pitch)) / leap_semitones - ((item - centre) / 8) ** 2)
                 for item in candidates
             ]
             pitch = motif_rng.choices(candidates, weights)[0]
@@ -103,14 +98,14 @@ def _compose_phrases(
     return phrases
 
 
-def _get_pitch_class_weights(
-    progression: Progression, beat: float, is_stable: bool, is_blues: bool
+def _fit_weights_to_chord(
+    key_weights: list[float], chord: Chord, chord_tone_factor: float
 ) -> list[float]:
-    tonic = progression.tonic
-    blues_scale = tuple((tonic + interval) % 12 for interval in _BLUES_SCALE)
-    scale = blues_scale if is_blues else progression.get_scale(beat)
-    degree_weights = _DEGREE_WEIGHTS["minor" if is_blues else progression.mode]
-    weights = [degree_weights[(item - tonic) % 12] * (item in scale) for item in range(12)]
-    for pitch_class in progression.get_chord(beat).pitch_classes:
-        weights[pitch_class] = (weights[pitch_class] + 0.05) * (4 if is_stable else 1.7)
+    """Favour the chord tones. One from outside the key replaces its rarer neighbour."""
+    weights = key_weights.copy()
+    for tone in chord.pitch_classes:
+        if key_weights[tone] == 0:
+            neighbour = min((tone - 1) % 12, (tone + 1) % 12, key=lambda item: key_weights[item])
+            weights[tone], weights[neighbour] = key_weights[neighbour], 0
+        weights[tone] *= chord_tone_factor
     return weights

@@ -49,10 +49,34 @@ it('lists no passage for unrelated chords', async () => {
   expect(spans).toEqual([]);
 });
 
-it('stays under 50 for a shared four-chord loop', async () => {
-  const [songA, songB] = SONGS_ON_ONE_LOOP;
+it.each([24, 48])(
+  'is moderate for a four-chord loop shared for %d s',
+  async durationSeconds => {
+    const [songA, songB] = SONGS_ON_ONE_LOOP.map(loop => ({
+      ...loop,
+      durationSeconds,
+    }));
 
-  expect((await scoreHarmony(songA, songB)).value).toBeLessThan(50);
+    const { value } = await scoreHarmony(songA, songB);
+
+    expect(value).toBeGreaterThanOrEqual(25);
+    expect(value).toBeLessThan(50);
+  },
+);
+
+it('rises with the number of shared chords', async () => {
+  const values = [];
+  for (const chords of [
+    'Am Dm C Em Bb C Am G',
+    'Am F C G Dm E Am G',
+    'Am F C G Dm E F E',
+  ]) {
+    const variant = { durationSeconds: 20, bpm: 108, chords, seed: 4 };
+    values.push((await scoreHarmony(song, variant)).value);
+  }
+
+  expect(values[1]).toBeGreaterThan(values[0]);
+  expect(values[2]).toBeGreaterThan(values[1]);
 });
 
 it('is not measured for an unaccompanied melody', async () => {

@@ -13,26 +13,33 @@ import { listValues, scoreLabelledPairs } from '../labelledPairs';
 
 export async function evaluateHarmony(dataset: Dataset): Promise<Metric[]> {
   return [
-    await evaluateKeys(dataset),
+    ...(await evaluateKeys(dataset)),
     await evaluateChords(dataset),
     ...(await evaluateAccompaniment(dataset)),
     ...(await evaluateCovers(dataset)),
   ];
 }
 
-async function evaluateKeys(dataset: Dataset): Promise<Metric> {
+async function evaluateKeys(dataset: Dataset): Promise<Metric[]> {
   const rows = await dataset.readRows('key_tempo.csv', ['path', 'key']);
   const features = await dataset.getFeatures(
     'harmony',
     rows.map(row => dataset.getClip(row.path)),
   );
-  return {
-    name: 'Key, weighted',
-    value: computeMean(
-      rows.map((row, index) => scoreKey(features[index].key, row.key)),
-    ),
-    target: { min: 0.73 },
-  };
+  const scores = rows.map((row, index) =>
+    scoreKey(features[index].key, row.key),
+  );
+  return [
+    {
+      name: 'Key, weighted',
+      value: computeMean(scores),
+      target: { min: 0.73 },
+    },
+    {
+      name: 'Key, weighted: held-out half',
+      value: computeMean(scores.filter((_, index) => index % 2 === 1)),
+    },
+  ];
 }
 
 async function evaluateChords(dataset: Dataset): Promise<Metric> {
