@@ -9,6 +9,7 @@ import type {
 } from '../result/dimensionMatch';
 import { alignRegions, type RegionAlignment } from './alignRegions';
 import type { Contour } from './contour';
+import { discountRepetition } from './discountRepetition';
 import { findCandidateRegions } from './findCandidateRegions';
 import { locateSpan } from './locateSpan';
 import type { MelodyFeatures } from './melodyFeatures';
@@ -23,7 +24,7 @@ const CLARITY_EXPONENT = 0.6;
 
 /**
  * Finds regions with similar interval sequences and aligns each in its best transposition.
- * The statistic is the best score of `rescoreAlignments`. Returns null if a track has no melody.
+ * The statistic is the score of the best alignment. Returns null if a track has no melody.
  */
 export async function matchMelody(
   a: MelodyFeatures,
@@ -40,10 +41,16 @@ export async function matchMelody(
   const scale =
     (computeClarity(a.contour) * computeClarity(b.contour)) **
     -CLARITY_EXPONENT;
-  const alignments = await rescoreAlignments(
+  const undiscounted = await rescoreAlignments(
     await alignContours(a.contour, b.contour, context),
     lengths,
     scale,
+    context,
+  );
+  const alignments = await discountRepetition(
+    a.contour,
+    b.contour,
+    undiscounted,
     context,
   );
   const phrases = selectPhrases(a.contour, b.contour, alignments);
@@ -52,9 +59,13 @@ export async function matchMelody(
     candidates.push({ ...locateSpan(a, b, path), statistic: score });
     await context.yieldIfNeeded();
   }
+  const statistic = alignments[0].score;
+  // Identical tunes would receive the same discount.
+  const discount = statistic > 0 ? statistic / undiscounted[0].score : 1;
   return {
-    statistic: alignments[0].score,
+    statistic,
     maxStatistic:
+      discount *
       scale *
       Math.sqrt(computeSelfScore(a.contour) * computeSelfScore(b.contour)),
     ...lengths,
