@@ -3,6 +3,7 @@ import { getPitchClass } from '../harmony/notation';
 import { clamp } from '../math/statistics';
 import { MELODY_CALIBRATION } from '../melody';
 import type { DimensionMatch } from '../result/dimensionMatch';
+import { replaceStatistic } from './replaceStatistic';
 
 /** Gain in the statistic per unit of melody significance, by whether both matches agree on the transposition. */
 const MELODY_WEIGHTS = { agreeing: 0.7, disagreeing: 0.25 };
@@ -27,11 +28,7 @@ export function fuseOtherVersion(
   const statistic =
     modelMatch.statistic +
     weight * clamp(significance, 0, MAX_MELODY_SIGNIFICANCE);
-  return {
-    ...modelMatch,
-    statistic,
-    maxStatistic: (statistic * modelMatch.maxStatistic) / modelMatch.statistic,
-  };
+  return replaceStatistic(modelMatch, statistic);
 }
 
 function hasSameTransposition(

@@ -3,10 +3,13 @@ import {
   matchSequences,
   type SequenceScoring,
 } from '../harmony/matchSequences';
+import { ACTIVATION_SIZE, FRAME_DURATION_MS } from '../harmony/parameters';
 import type { TrackSequence } from '../harmony/trackSequence';
 import type { AnalysisContext } from '../inference/analysisContext';
+import { evaluateCurve, type Curve } from '../math/curve';
 import type { DimensionMatch } from '../result/dimensionMatch';
 import { embedTrack, SEGMENT_HOP_FRAMES } from './embedTrack';
+import { replaceStatistic } from './replaceStatistic';
 
 const SCORING: SequenceScoring = {
   thresholdCurve: [
@@ -17,6 +20,14 @@ const SCORING: SequenceScoring = {
   warpCost: 0.25,
   loopStatistic: 1.6,
 };
+/**
+ * The share of its excess over a loop that a match keeps, by the duration of the shorter track.
+ * A short track may hold two cycles of a common loop, which are too few to recognise.
+ */
+const KEPT_SHARE_CURVE: Curve = [
+  [17_000, 0.05],
+  [25_000, 1],
+];
 
 /** Aligns the cover-song model's embeddings of two tracks. Returns null if either is not tonal music. */
 export async function matchOtherVersion(
@@ -27,12 +38,24 @@ export async function matchOtherVersion(
   if (a.key === null || b.key === null) {
     return null;
   }
-  return matchSequences(
+  const match = await matchSequences(
     await embedSegments(a, context),
     await embedSegments(b, context),
     SCORING,
     context,
   );
+  const excess = match.statistic - SCORING.loopStatistic;
+  const keptShare = evaluateCurve(
+    KEPT_SHARE_CURVE,
+    Math.min(getDurationMs(a), getDurationMs(b)),
+  );
+  return excess > 0
+    ? replaceStatistic(match, SCORING.loopStatistic + keptShare * excess)
+    : match;
+}
+
+function getDurationMs({ activations }: HarmonyFeatures): number {
+  return (activations.length / ACTIVATION_SIZE) * FRAME_DURATION_MS;
 }
 
 async function embedSegments(

@@ -69,6 +69,15 @@ it('stays under 50 for another melody over the same four-chord loop', async () =
   expect(await scoreOtherVersion(songA, songB)).toBeLessThan(50);
 });
 
+it('stays under 50 for 12 s of another melody over the same four-chord loop', async () => {
+  const [songA, songB] = SONGS_ON_ONE_LOOP.map(song => ({
+    ...song,
+    durationSeconds: 12,
+  }));
+
+  expect(await scoreOtherVersion(songA, songB)).toBeLessThan(50);
+});
+
 it('is not measured for drums alone', async () => {
   const drumTrack = { durationSeconds: 12, drums: SONG_IN_A_MINOR.drums };
 
