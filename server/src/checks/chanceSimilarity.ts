@@ -1,7 +1,7 @@
 import { computeQuantile } from '@akin/engine/src/math/statistics';
 import { MAX_RESULT_COUNT } from '@akin/protocol';
 
-/** The nearest unrelated song exceeds the median result by more than this in about 5% of searches. */
+/** The nearest unrelated song exceeds the median result by more than this in 5 to 10% of searches. */
 const CHANCE_MARGIN = 30;
 /** A Very high result always stands out, because the median could itself be a version of the song. */
 const MAX_CHANCE_SIMILARITY = 74;
