@@ -18,11 +18,15 @@ export interface HarmonyFeatures {
   readonly activationStartMs: number;
 }
 
-export function getActivationTensor({
-  activations,
-}: HarmonyFeatures): Tensor<Uint8Array> {
+export function getActivationTensor(
+  features: HarmonyFeatures,
+): Tensor<Uint8Array> {
   return {
-    data: activations,
-    dims: [activations.length / ACTIVATION_SIZE, ACTIVATION_SIZE],
+    data: features.activations,
+    dims: [getFrameCount(features), ACTIVATION_SIZE],
   };
+}
+
+export function getFrameCount({ activations }: HarmonyFeatures): number {
+  return activations.length / ACTIVATION_SIZE;
 }

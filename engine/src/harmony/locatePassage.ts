@@ -5,8 +5,8 @@ import {
   type Anchor,
   type AnchorWindow,
 } from './activationDistance';
-import type { HarmonyFeatures } from './harmonyFeatures';
-import { ACTIVATION_SIZE, FRAME_DURATION_MS } from './parameters';
+import { getFrameCount, type HarmonyFeatures } from './harmonyFeatures';
+import { FRAME_DURATION_MS } from './parameters';
 import type { PathCell } from './tracePaths';
 import type { TrackSequence } from './trackSequence';
 
@@ -56,7 +56,7 @@ export function locatePassage(
   function mapToA(frameB: number): number {
     return first.frameA + (frameB - first.frameB) / slope;
   }
-  const frameCountB = b.features.activations.length / ACTIVATION_SIZE;
+  const frameCountB = getFrameCount(b.features);
   const startFrameA = Math.max(cells[0].row * a.hopFrames, mapToA(0));
   const endFrameA = Math.min(
     (cells[cells.length - 1].row + 1) * a.hopFrames - 1,

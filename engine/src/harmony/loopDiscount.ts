@@ -32,7 +32,19 @@ export function discountLoop(
     Math.max(...shiftedSimilarities) /
       Math.max(1, computeMeanSimilarity(rows, cells, 0)),
   );
-  return loopStatistic + keptShare * (statistic - loopStatistic);
+  return reduceExcess(statistic, loopStatistic, keptShare);
+}
+
+/** Keeps only `keptShare` of the amount by which `statistic` exceeds `loopStatistic`. */
+export function reduceExcess(
+  statistic: number,
+  loopStatistic: number,
+  keptShare: number,
+): number {
+  return Math.min(
+    statistic,
+    loopStatistic + keptShare * (statistic - loopStatistic),
+  );
 }
 
 function computeMeanSimilarity(

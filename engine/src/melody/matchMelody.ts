@@ -7,6 +7,7 @@ import type {
   DimensionMatch,
   PassageCandidate,
 } from '../result/dimensionMatch';
+import { replaceStatistic } from '../result/replaceStatistic';
 import { alignRegions, type RegionAlignment } from './alignRegions';
 import type { Contour } from './contour';
 import { discountRepetition } from './discountRepetition';
@@ -59,18 +60,15 @@ export async function matchMelody(
     candidates.push({ ...locateSpan(a, b, path), statistic: score });
     await context.yieldIfNeeded();
   }
-  const statistic = alignments[0].score;
-  // Identical tunes would receive the same discount.
-  const discount = statistic > 0 ? statistic / undiscounted[0].score : 1;
-  return {
-    statistic,
+  const undiscountedMatch = {
+    statistic: undiscounted[0].score,
     maxStatistic:
-      discount *
       scale *
       Math.sqrt(computeSelfScore(a.contour) * computeSelfScore(b.contour)),
     ...lengths,
     candidates,
   };
+  return replaceStatistic(undiscountedMatch, alignments[0].score);
 }
 
 async function alignContours(

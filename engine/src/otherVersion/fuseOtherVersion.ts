@@ -3,7 +3,7 @@ import { getPitchClass } from '../harmony/notation';
 import { clamp } from '../math/statistics';
 import { MELODY_CALIBRATION } from '../melody';
 import type { DimensionMatch } from '../result/dimensionMatch';
-import { replaceStatistic } from './replaceStatistic';
+import { replaceStatistic } from '../result/replaceStatistic';
 
 /** Gain in the statistic per unit of melody significance, by whether both matches agree on the transposition. */
 const MELODY_WEIGHTS = { agreeing: 0.7, disagreeing: 0.25 };
@@ -14,7 +14,7 @@ export function fuseOtherVersion(
   modelMatch: DimensionMatch,
   melodyMatch: DimensionMatch | null,
 ): DimensionMatch {
-  if (!melodyMatch || modelMatch.statistic === 0) {
+  if (!melodyMatch) {
     return modelMatch;
   }
   const significance = computeSignificance(

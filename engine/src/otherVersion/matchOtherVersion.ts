@@ -1,15 +1,17 @@
 import type { HarmonyFeatures } from '../harmony';
+import { getFrameCount } from '../harmony/harmonyFeatures';
+import { reduceExcess } from '../harmony/loopDiscount';
 import {
   matchSequences,
   type SequenceScoring,
 } from '../harmony/matchSequences';
-import { ACTIVATION_SIZE, FRAME_DURATION_MS } from '../harmony/parameters';
+import { FRAME_DURATION_MS } from '../harmony/parameters';
 import type { TrackSequence } from '../harmony/trackSequence';
 import type { AnalysisContext } from '../inference/analysisContext';
 import { evaluateCurve, type Curve } from '../math/curve';
 import type { DimensionMatch } from '../result/dimensionMatch';
+import { replaceStatistic } from '../result/replaceStatistic';
 import { embedTrack, SEGMENT_HOP_FRAMES } from './embedTrack';
-import { replaceStatistic } from './replaceStatistic';
 
 const SCORING: SequenceScoring = {
   thresholdCurve: [
@@ -44,18 +46,14 @@ export async function matchOtherVersion(
     SCORING,
     context,
   );
-  const excess = match.statistic - SCORING.loopStatistic;
   const keptShare = evaluateCurve(
     KEPT_SHARE_CURVE,
-    Math.min(getDurationMs(a), getDurationMs(b)),
+    Math.min(getFrameCount(a), getFrameCount(b)) * FRAME_DURATION_MS,
   );
-  return excess > 0
-    ? replaceStatistic(match, SCORING.loopStatistic + keptShare * excess)
-    : match;
-}
-
-function getDurationMs({ activations }: HarmonyFeatures): number {
-  return (activations.length / ACTIVATION_SIZE) * FRAME_DURATION_MS;
+  return replaceStatistic(
+    match,
+    reduceExcess(match.statistic, SCORING.loopStatistic, keptShare),
+  );
 }
 
 async function embedSegments(
